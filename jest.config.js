@@ -23,7 +23,7 @@ const onPhone = (platform) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    inNode("logic", ["rules", "data"]),
+    inNode("logic", ["rules", "data", "device"]),
     inNode("build", ["build"]),
     onPhone("ios"),
     onPhone("android"),

@@ -1,0 +1,53 @@
+import { type Rounding, ROUNDINGS } from "../number/rounding";
+import { TAX_RATES, type TaxRate } from "../tax/tax";
+
+/** One step of a formula, in the form that history stores. */
+export interface Token {
+  type: "num" | "op";
+  value: string;
+}
+
+/** The most numbers and operations that one formula holds. */
+export const MAX_TOKENS = 5000;
+
+const OPERATORS = ["+", "-", "*", "/"] as const;
+export type Operator = (typeof OPERATORS)[number];
+
+export const PERCENT = "%";
+
+export type TaxKey = "tax-in" | "tax-out";
+
+/** A tax step carries its own rate and rounding, so later settings never change a stored row. */
+export interface TaxStep {
+  key: TaxKey;
+  rate: TaxRate;
+  rounding: Rounding;
+  /** `item` taxes the entry alone and leaves the sum open. */
+  scope: "total" | "item";
+  shows: "amount" | "tax";
+}
+
+export function num(value: string): Token {
+  return { type: "num", value };
+}
+
+export function op(value: string): Token {
+  return { type: "op", value };
+}
+
+export function isOperator(value: string): value is Operator {
+  return (OPERATORS as readonly string[]).includes(value);
+}
+
+export function taxToken({ key, rate, rounding, scope, shows }: TaxStep): Token {
+  return op([key, rate, rounding, scope, shows].join(":"));
+}
+
+const TAX_TOKEN = /^(tax-in|tax-out):(\d+):(\w+):(total|item):(amount|tax)$/;
+
+export function readTaxStep(value: string): TaxStep | null {
+  const [, key, rateText, roundingText, scope, shows] = TAX_TOKEN.exec(value) ?? [];
+  const rate = TAX_RATES.find((known) => String(known) === rateText);
+  const rounding = ROUNDINGS.find((known) => known === roundingText);
+  return rate && rounding ? ({ key, rate, rounding, scope, shows } as TaxStep) : null;
+}

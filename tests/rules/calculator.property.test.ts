@@ -1,0 +1,89 @@
+import fc from "fast-check";
+
+import { shownNumber } from "@/rules/calculator/display";
+import { evaluate } from "@/rules/calculator/evaluate";
+import { plain } from "@/rules/number/decimal";
+
+import { displayOf, play } from "../support/calculator";
+import { combine, fraction, onDisplay, roundWhole } from "../support/fractions";
+import { keysOf } from "../support/keys";
+import { check } from "../support/property";
+
+const WORDS = "0 00 1 3 5 9 999999 . + - * / = = % in in out GT K M+ M- MR AC C BS r8 r10";
+const anyKeys = fc
+  .array(fc.constantFrom(...WORDS.split(" ")), { minLength: 1, maxLength: 60, size: "max" })
+  .map((words) => keysOf(words.join(" ")));
+const anyRounding = fc.constantFrom("down", "nearest", "up");
+const anyNumber = fc.oneof(
+  fc.constantFrom("3", "7", "9", "1.5", "0.5", "0"),
+  fc.stringMatching(/^[1-9]\d{0,7}(\.\d{1,4})?$/),
+);
+
+test("no sequence shows NaN, −0, an exponent or a 13th digit", () => {
+  check(
+    fc.property(anyKeys, anyRounding, (keys, rounding) => {
+      play(keys, rounding, (state) => {
+        const display = displayOf(state);
+        expect(display).toMatch(/^(E|(?!-0$)-?(0|[1-9]\d{0,2}(,\d{3})*)(\.\d*)?)$/);
+        expect(display.replace(/\D/g, "").length).toBeLessThanOrEqual(12);
+        expect(display === "E").toBe(state.fault !== null);
+      });
+    }),
+  );
+});
+
+test("00 equals 0 pressed twice", () => {
+  check(
+    fc.property(anyKeys, (keys) => {
+      const doubled = play(keys.flatMap((key) => (key === "00" ? ["0", "0"] : key)));
+      const direct = play(keys);
+      expect([direct.display, direct.rows]).toEqual([doubled.display, doubled.rows]);
+    }),
+  );
+});
+
+test("replaying a row's tokens gives its result, which is the number shown", () => {
+  check(
+    fc.property(anyKeys, anyRounding, (keys, rounding) => {
+      play(keys, rounding, (state, row) => {
+        if (!row) return;
+        expect(plain(evaluate(row.tokens))).toBe(row.result);
+        if (!state.fault) expect(shownNumber(state)).toBe(row.result);
+      });
+    }),
+    2000,
+  );
+});
+
+test("arithmetic agrees with exact fractions", () => {
+  const steps = fc.array(fc.tuple(fc.constantFrom("+", "-", "*", "/"), anyNumber), {
+    maxLength: 8,
+  });
+  check(
+    fc.property(anyNumber, steps, (first, rest) => {
+      let exact = fraction(first);
+      for (const [operator, operand] of rest) {
+        const stopped = !exact || !onDisplay(exact) || (operator === "/" && operand === "0");
+        exact = stopped ? null : combine(exact, operator, fraction(operand));
+      }
+      const { state } = play([first, ...rest.flat(), "="].join(" "));
+      expect(shownNumber(state)).toBe(exact && onDisplay(exact));
+    }),
+    3000,
+  );
+});
+
+test("pre-tax plus tax equals inclusive, each as the exact formula gives it", () => {
+  const amounts = fc.bigInt({ min: -900_000_000_000n, max: 900_000_000_000n });
+  check(
+    fc.property(amounts, fc.constantFrom(8n, 10n), anyRounding, (amount, rate, rounding) => {
+      const typed = `r${rate} ${String(amount).replace("-", "- ")}`;
+      const after = (keys) => BigInt(shownNumber(play(`${typed} ${keys}`, rounding).state));
+      expect(after("in in")).toBe(roundWhole([amount * rate, 100n], rounding));
+      expect(after("out")).toBe(roundWhole([amount * 100n, 100n + rate], rounding));
+      expect(amount + after("in in")).toBe(after("in"));
+      expect(after("out") + after("out out")).toBe(amount);
+      expect([after("in out"), after("out in")]).toEqual([amount, amount]);
+    }),
+  );
+});
