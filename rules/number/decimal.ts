@@ -2,6 +2,7 @@ import Base from "decimal.js";
 
 /** Decimal arithmetic that carries 40 significant digits. */
 export const Decimal = Base.clone({ precision: 40, rounding: Base.ROUND_HALF_UP });
+// eslint-disable-next-line @typescript-eslint/no-redeclare -- the constructor and its instance type
 export type Decimal = Base;
 
 export const ZERO: Decimal = new Decimal(0);

@@ -1,0 +1,71 @@
+import fc from "fast-check";
+
+import { decimalHours, formatClock, hoursToMinutes } from "@/rules/time/clock";
+import { overtimeBeyond, readShift, workedMinutes } from "@/rules/time/shift";
+import {
+  evaluateTime,
+  NEW_TIME_CALCULATOR,
+  pressTime,
+  shownTime,
+} from "@/rules/time/timeCalculator";
+
+import { keysOf } from "../support/keys";
+import { check } from "../support/property";
+
+const play = (script) =>
+  keysOf(script).reduce((state, key) => pressTime(state, key).state, NEW_TIME_CALCULATOR);
+
+test.each([
+  ["845 + 730 =", "16:15", "16.25", null],
+  ["1900 + 1030 =", "29:30", "29.50", null],
+  ["100 - 120 =", "-0:20", "-0.33", null],
+  ["100 - 120 = + 5 =", "-0:15", "-0.25", null],
+  ["8 00 + 8 00 = =", "24:00", "24.00", null],
+  ["8 00 + - 1 00 +", "7:00", "7.00", null],
+  ["- 30 =", "-0:30", "-0.50", null],
+  ["84", "0:84", null, null],
+  ["875 +", "8:75", null, "minutes-over-59"],
+  ["100 + 875 = BS BS 15 =", "9:15", "9.25", null],
+  ["100 + 200 C 30 =", "1:30", "1.50", null],
+  ["100 + 200 C C 30 =", "0:30", "0.50", null],
+  ["100 + 200 = 5", "0:05", "0.08", null],
+  ["99999959 + 1 =", "0:01", "0.02", "result-too-large"],
+])("%s shows %s", (script, clock, hours, refusal) => {
+  const state = play(script);
+  expect({ ...shownTime(state), refusal: state.refusal }).toEqual({ clock, hours, refusal });
+});
+
+test("a time row replays to the time shown, and its decimal hours give the minutes back", () => {
+  const keys = fc.constantFrom(...keysOf("0 00 1 5 9 + - = = BS C"));
+  check(
+    fc.property(fc.array(keys, { maxLength: 40, size: "max" }), (pressed) => {
+      pressed.reduce((before, key) => {
+        const { state, row } = pressTime(before, key);
+        if (row) {
+          expect(formatClock(evaluateTime(row.tokens))).toBe(shownTime(state).clock);
+          expect(hoursToMinutes(row.result)).toBe(state.total);
+          expect(row.result).toBe(decimalHours(state.total));
+        }
+        return state;
+      }, NEW_TIME_CALCULATOR);
+    }),
+  );
+});
+
+test.each([
+  ["900", "1930", "60", "9:30 1:30"],
+  ["2200", "600", "", "8:00 0:00"],
+  ["1700", "2530", "", "8:30 0:30"],
+  ["900", "2400", "1:00", "14:00 6:00"],
+  ["900", "1000", "60", "0:00 0:00"],
+  ["900", "1000", "61", "breakMin break-too-long"],
+  ["900", "900", "", "outMin same-times"],
+  ["900", "3300", "", "outMin shift-too-long"],
+  ["2359", "4800", "", "outMin shift-too-long"],
+  ["2400", "500", "", "inMin clock-in-too-late"],
+  ["", "500", "", "inMin missing"],
+])("in %s, out %s, break %s", (inMin, outMin, breakMin, expected) => {
+  const { value, problems } = readShift({ inMin, outMin, breakMin });
+  const figures = value && [workedMinutes(value), overtimeBeyond(value, 480)].map(formatClock);
+  expect((figures ?? Object.entries(problems).flat()).join(" ")).toBe(expected);
+});
