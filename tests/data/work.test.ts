@@ -1,0 +1,117 @@
+import Papa from "papaparse";
+
+import { entriesCsv } from "@/data/csv";
+import { openDatabase } from "@/data/database";
+import { countEntries, loadEntries, saveEntry } from "@/data/entries";
+import { loadHolidays, removeHoliday, saveHoliday } from "@/data/holidays";
+import { loadPeople, removePerson } from "@/data/people";
+import { countHours } from "@/rules/work/hours";
+import { datesNeededFor, periodOf } from "@/rules/work/period";
+
+import { afterRestart, storeWith } from "../support/database";
+import { entry, minutes, person, range } from "../support/records";
+
+const monthly = (personId) =>
+  range(12, 1).map((month) => {
+    const date = `2027-${String(month).padStart(2, "0")}-10`;
+    return entry(date, "9:00", "17:00", 0, { id: `${personId} ${date}`, personId });
+  });
+const twoPeople = {
+  persons: [person("p1"), person("p1/x")],
+  entries: [...monthly("p1"), ...monthly("p1/x")],
+};
+
+test("a Summary reads only that person's months around the period", async () => {
+  const store = await storeWith(twoPeople);
+  const found = await loadEntries(
+    openDatabase(store),
+    "p1",
+    datesNeededFor(periodOf("2027-06", 20)),
+  );
+  expect(found.map((row) => row.date)).toEqual(["2027-06-10"]);
+  const shelves = store.calls("get").flatMap((key) => key.match(/entries\/.*\//) ?? []);
+  expect(shelves).toEqual(["entries/p1/2027-05/", "entries/p1/2027-06/"]);
+});
+
+test("deleting a person takes their entries and nobody else's", async () => {
+  const store = await storeWith(twoPeople);
+  const db = openDatabase(store);
+  expect(await countEntries(db, "p1")).toBe(12);
+  await removePerson(db, "p1");
+  expect(await afterRestart(store)).toMatchObject({
+    persons: [person("p1/x")],
+    entries: monthly("p1/x"),
+  });
+});
+
+test("an entry moved to another month stays stored while the write there fails", async () => {
+  const before = entry("2027-01-31", "9:00", "17:00");
+  const moved = { ...before, date: "2027-02-01" };
+  const store = await storeWith({ persons: [person("p1")], entries: [before] });
+  const db = openDatabase(store);
+  store.fails = (call) => call === "set";
+  await saveEntry(db, moved, before);
+  expect((await afterRestart(store)).entries).toEqual([before]);
+  store.fails = () => false;
+  await db.storage.flush();
+  expect((await afterRestart(store)).entries).toEqual([moved]);
+});
+
+test("entries stay reachable when the list of people is unreadable", async () => {
+  const store = await storeWith(twoPeople);
+  store.values.set(store.keyOf("people"), "{");
+  const people = await loadPeople(openDatabase(store));
+  expect(people.map(({ id, name }) => [id, name])).toEqual([
+    ["p1", "?"],
+    ["p1/x", "?"],
+  ]);
+  expect((await afterRestart(store)).entries).toHaveLength(24);
+});
+
+test("a holiday's date stands once", async () => {
+  const db = openDatabase(await storeWith());
+  for (const [date, label] of [
+    ["2027-01-01", "a"],
+    ["2027-01-11", "b"],
+    ["2027-01-01", "c"],
+    ["2027-02-11", "d"],
+  ]) {
+    await saveHoliday(db, { date, label });
+  }
+  await removeHoliday(db, "2027-02-11");
+  expect((await loadHolidays(db)).map((day) => day.label)).toEqual(["b", "c"]);
+});
+
+describe("the CSV", () => {
+  const HEADER = ["person", "date", "in", "out", "break", "worked", "night", "overtime"];
+  const week = range(6, 4).map((day) => entry(`2027-01-0${day}`, "14:00", "0:10", 60));
+  const hours = countHours(week, periodOf("2027-01", "end"));
+  const parse = (name) =>
+    Papa.parse(entriesCsv(HEADER, name, hours.rows), { skipEmptyLines: true }).data;
+
+  test("has a BOM, CRLF and the columns in order", () => {
+    expect(entriesCsv(HEADER, "佐藤", hours.rows.slice(0, 1))).toBe(
+      `\uFEFF${HEADER.join()}\r\n佐藤,2027-01-04,14:00,0:10,1:00,9:10,2:10,1:10\r\n`,
+    );
+  });
+
+  test("adds up to the Summary", () => {
+    const total = (column) =>
+      parse("A")
+        .slice(1)
+        .reduce((sum, row) => sum + minutes(row[column]), 0);
+    expect([5, 6, 7].map(total)).toEqual([hours.worked, hours.night, hours.overtime]);
+  });
+
+  test.each([
+    ["=1+1", "'=1+1"],
+    ["＝1＋1", "'＝1＋1"],
+    ["@a\n=b", "'@a\n=b"],
+    ["007", "'007"],
+    ["1-2", "'1-2"],
+    ['Sato, "Ken"', 'Sato, "Ken"'],
+    ["E", "E"],
+  ])("keeps the name %j as text", (name, cell) => {
+    expect(parse(name)[1][0]).toBe(cell);
+  });
+});
