@@ -29,6 +29,23 @@ export function resultText(mode: HistoryMode, result: string): string {
   return mode === "time" ? formatClock(hoursToMinutes(result)) : formatNumber(new Decimal(result));
 }
 
+export interface Operand {
+  /** Its place among the tokens. */
+  index: number;
+  value: string;
+  /** The operations between it and the next number. */
+  following: Token[];
+}
+
+export function operandsOf(tokens: readonly Token[]): Operand[] {
+  const operands: Operand[] = [];
+  tokens.forEach((token, index) => {
+    if (token.type === "num") operands.push({ index, value: token.value, following: [] });
+    else operands.at(-1)?.following.push(token);
+  });
+  return operands;
+}
+
 /** The text typed over each operand, by the token's index. */
 export type OperandEdits = Readonly<Record<number, string>>;
 

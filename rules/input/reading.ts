@@ -21,8 +21,7 @@ export type Problem =
   | "clock-in-too-late"
   | "shift-too-long"
   | "same-times"
-  | "break-too-long"
-  | "overlap";
+  | "break-too-long";
 
 export type Reading<T> = { ok: true; value: T } | { ok: false; problem: Problem };
 
@@ -40,6 +39,10 @@ export function accept<T>(value: T): Reading<T> {
 
 export function refuse(problem: Problem): Reading<never> {
   return { ok: false, problem };
+}
+
+export function problemOf(reading: Reading<unknown>): Problem | undefined {
+  return reading.ok ? undefined : reading.problem;
 }
 
 /** Passes an accepted value on to a further check or conversion. */

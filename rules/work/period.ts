@@ -30,3 +30,9 @@ export function datesNeededFor(period: DateRange): DateRange {
   const monday = mondayOf(period.from);
   return { from: monday < from ? monday : from, to };
 }
+
+/** The date for a new entry: the day after the period's last one, while that is in the period. */
+export function nextEntryDate(period: DateRange, lastDate: string | undefined): string {
+  if (!lastDate) return period.from;
+  return lastDate < period.to ? addDays(lastDate, 1) : period.to;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { Pressable, Text } from "react-native";
+
+/** A word that acts, in a header or a notice. */
+export function TextAction({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 items-center justify-center rounded-xl px-2 active:bg-pressed"
+    >
+      <Text maxFontSizeMultiplier={1.3} className="text-[15px] font-semibold text-accent">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

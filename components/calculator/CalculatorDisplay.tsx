@@ -1,0 +1,90 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+
+import { announce } from "@/components/base/announce";
+import { DisplayCard, useDisplaySizes } from "@/components/keypad/DisplayCard";
+import { DisplayFooter } from "@/components/keypad/DisplayFooter";
+import { DisplayValue } from "@/components/keypad/DisplayValue";
+import { ExpressionLine } from "@/components/keypad/ExpressionLine";
+import { PadSwitch } from "@/components/keypad/PadSwitch";
+import { useText } from "@/locales/TextProvider";
+import { shownNumber } from "@/rules/calculator/display";
+import { tokensOf } from "@/rules/calculator/tape";
+import { myriadReading, withCommas } from "@/rules/number/format";
+import { TAX_RATES } from "@/rules/tax/tax";
+import { chooseRate, useCalculator } from "@/state/calculator";
+
+import { Indicators } from "./Indicators";
+import { spokenResult, statusText } from "./status";
+
+// Each part subscribes to what it shows, so a digit redraws the number and its reading alone.
+
+const SWITCH_WIDTH = 112;
+
+function RateSwitch(): ReactElement {
+  const t = useText();
+  const rate = useCalculator((state) => state.rate);
+  return (
+    <PadSwitch
+      name="rate"
+      width={SWITCH_WIDTH}
+      label={t.calculator.rate}
+      options={TAX_RATES}
+      value={rate}
+      nameOf={(option) => `${option}%`}
+      onChange={chooseRate}
+    />
+  );
+}
+
+function Expression(): ReactElement {
+  const tape = useCalculator((state) => state.tape);
+  const closed = useCalculator((state) => state.result !== null);
+  return <ExpressionLine testID="display-expression" tokens={tokensOf(tape)} closed={closed} />;
+}
+
+function Value(): ReactElement {
+  const shown = useCalculator(shownNumber);
+  return <DisplayValue testID="display-value" text={shown && withCommas(shown)} />;
+}
+
+function Footer(): ReactElement {
+  const t = useText();
+  const text = useCalculator((state) => statusText(state, t));
+  const danger = useCalculator((state) => state.fault !== null);
+  // A remark needs the whole line.
+  const reading = useCalculator((state) =>
+    state.remark ? "" : myriadReading(shownNumber(state) ?? ""),
+  );
+  return (
+    <DisplayFooter
+      testID="display-reading"
+      status={text ? { text, danger } : null}
+      reading={reading}
+    />
+  );
+}
+
+export function CalculatorDisplay(): ReactElement {
+  const t = useText();
+  const { width } = useDisplaySizes();
+  useEffect(
+    () =>
+      useCalculator.subscribe((state, before) => {
+        const spoken = state.rate === before.rate && spokenResult(state, t);
+        if (spoken) announce(spoken);
+      }),
+    [t],
+  );
+  return (
+    <DisplayCard>
+      <View className="flex-1 flex-row items-start gap-2 pt-1">
+        <RateSwitch />
+        <Indicators width={width - SWITCH_WIDTH - 8} />
+      </View>
+      <Expression />
+      <Value />
+      <Footer />
+    </DisplayCard>
+  );
+}

@@ -1,0 +1,49 @@
+import type { IconName } from "@/components/base/Icon";
+import type { Catalogue } from "@/locales/en";
+import { OPERATOR_SIGNS } from "@/rules/calculator/formula";
+import { type CalculatorKey, OPERATOR_KEYS } from "@/rules/calculator/state";
+import { isDigitKey } from "@/rules/number/entry";
+
+export type KeyLook = "digit" | "function" | "operator" | "clear" | "tax" | "main";
+
+export interface KeyFace {
+  label: string;
+  spoken: string;
+  look: KeyLook;
+  /** Drawn in the place of the label. */
+  icon?: IconName;
+}
+
+const LABELS = { percent: "%", gt: "GT", "m-plus": "M+", "m-minus": "M−", mr: "MR" } as const;
+
+/** How a key looks and sounds, on whichever keypad it stands. */
+export function faceOf(key: CalculatorKey | "sign", t: Catalogue): KeyFace {
+  if (isDigitKey(key))
+    return { label: key, spoken: key === "00" ? t.keys[key] : key, look: "digit" };
+  const spoken = t.keys[key];
+  switch (key) {
+    case "point":
+      return { label: ".", spoken, look: "digit" };
+    case "sign":
+      return { label: "±", spoken, look: "digit" };
+    case "add":
+    case "subtract":
+    case "multiply":
+    case "divide":
+      return { label: OPERATOR_SIGNS[OPERATOR_KEYS[key]], spoken, look: "operator" };
+    case "equals":
+      return { label: "=", spoken, look: "main" };
+    case "tax-in":
+    case "tax-out":
+      return { label: spoken, spoken, look: "tax" };
+    case "constant":
+      return { label: spoken, spoken, look: "function" };
+    case "ac":
+    case "c":
+      return { label: key.toUpperCase(), spoken, look: "clear" };
+    case "backspace":
+      return { label: spoken, spoken, look: "clear", icon: "backspace" };
+    default:
+      return { label: LABELS[key], spoken, look: "function" };
+  }
+}
