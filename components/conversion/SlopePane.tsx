@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { FieldPair } from "@/components/base/FieldPair";
+import { Group } from "@/components/base/Group";
+import { ValueRow } from "@/components/base/Rows";
+import { bindField } from "@/components/form/bindField";
+import { NumberField } from "@/components/form/ReadField";
+import { useText } from "@/locales/TextProvider";
+import { readSlope } from "@/rules/conversion";
+import { typeSlope, useConversion } from "@/state/conversion";
+
+export function SlopePane(): ReactElement {
+  const t = useText();
+  const texts = useConversion((state) => state.slope);
+  const { value: slope, problems } = readSlope(texts);
+  const form = { texts, problems, onChange: typeSlope };
+  const figures = [
+    ["sun", slope && t.conversion.sun(slope.sun)],
+    ["oneIn", slope?.oneIn && `1/${slope.oneIn}`],
+    ["percent", slope && `${slope.percent}%`],
+    ["degrees", slope && `${slope.degrees}°`],
+  ] as const;
+  return (
+    <>
+      <Group caption={t.conversion.slopeHint}>
+        <FieldPair>
+          <NumberField label={t.conversion.rise} {...bindField(form, "rise")} />
+          <NumberField label={t.conversion.run} {...bindField(form, "run")} />
+        </FieldPair>
+      </Group>
+      <Group>
+        {figures.map(([name, text]) => (
+          <ValueRow
+            key={name}
+            testID={`slope-${name}`}
+            label={t.conversion.slope[name]}
+            value={text ?? "–"}
+          />
+        ))}
+      </Group>
+    </>
+  );
+}

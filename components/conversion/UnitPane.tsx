@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { Pressable, Text } from "react-native";
+
+import { ChoiceGrid } from "@/components/base/ChoiceGrid";
+import { Group } from "@/components/base/Group";
+import { Icon } from "@/components/base/Icon";
+import { showOverlay } from "@/components/base/Overlay";
+import { Sheet } from "@/components/base/Sheet";
+import { NumberField } from "@/components/form/ReadField";
+import { useText } from "@/locales/TextProvider";
+import { convert, type Dimension, readQuantity, type Unit, UNITS } from "@/rules/conversion";
+import { accept, problemOf } from "@/rules/input/reading";
+import { chooseUnit, type Side, SIDES, typeQuantity, useConversion } from "@/state/conversion";
+
+function UnitButton({
+  dimension,
+  side,
+  unit,
+}: {
+  dimension: Dimension;
+  side: Side;
+  unit: Unit;
+}): ReactElement {
+  const t = useText();
+  const title = t.conversion.unitOf(t.conversion.sides[side]);
+  const nameOf = (option: Unit): string => t.conversion.units[option];
+  const open = (): void =>
+    showOverlay(
+      <Sheet title={title}>
+        <ChoiceGrid<Unit>
+          options={UNITS[dimension]}
+          value={unit}
+          nameOf={nameOf}
+          onChoose={(option) => chooseUnit(dimension, side, option)}
+        />
+      </Sheet>,
+    );
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}: ${nameOf(unit)}`}
+      onPress={open}
+      className="mb-2 mr-2 min-h-11 min-w-20 flex-row items-center justify-between rounded-xl bg-soft pl-3 pr-1 active:opacity-60"
+    >
+      <Text maxFontSizeMultiplier={1.5} className="text-base font-semibold text-accent">
+        {nameOf(unit)}
+      </Text>
+      <Icon name="arrow-drop-down" color="accent" />
+    </Pressable>
+  );
+}
+
+/** Two linked fields. Typing in either gives the other. */
+export function UnitPane({ dimension }: { dimension: Dimension }): ReactElement {
+  const t = useText();
+  const { units, typed } = useConversion((state) => state[dimension]);
+  const quantity = readQuantity(typed.text);
+  return (
+    <Group>
+      {SIDES.map((side) => {
+        const isTyped = side === typed.side;
+        const converted = quantity.ok
+          ? convert(quantity.value, units[typed.side], units[side])
+          : accept("");
+        return (
+          <NumberField
+            key={side}
+            label={t.conversion.sides[side]}
+            placeholder="0"
+            value={isTyped ? typed.text : converted.ok ? converted.value : ""}
+            problem={problemOf(isTyped ? quantity : converted)}
+            trailing={<UnitButton dimension={dimension} side={side} unit={units[side]} />}
+            onChangeText={(text) => typeQuantity(dimension, side, text)}
+          />
+        );
+      })}
+    </Group>
+  );
+}

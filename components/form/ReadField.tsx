@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { Field, type FieldProps } from "@/components/base/Field";
+import { useText } from "@/locales/TextProvider";
+import type { Problem } from "@/rules/input/reading";
+
+export interface ReadFieldProps extends FieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  problem?: Problem;
+  /** Whether the user has tried to save. An empty field is a mistake only from then on. */
+  submitted?: boolean;
+}
+
+/** A field that names what its reader refused. */
+export function ReadField({ problem, submitted, error, ...field }: ReadFieldProps): ReactElement {
+  const t = useText();
+  const shows = problem && (submitted || problem !== "missing");
+  return <Field {...field} error={shows ? t.problems[problem] : error} />;
+}
+
+/** iOS has a minus sign only on its punctuation keyboard. */
+export const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+
+export function NumberField(props: ReadFieldProps): ReactElement {
+  return <ReadField keyboardType="decimal-pad" selectTextOnFocus {...props} />;
+}

@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect } from "react";
+import { Text, View } from "react-native";
+
+import { Button } from "@/components/base/Button";
+import { Caption } from "@/components/base/Caption";
+import { Icon } from "@/components/base/Icon";
+import { dismissOverlay } from "@/components/base/Overlay";
+import { Sheet } from "@/components/base/Sheet";
+import { useText } from "@/locales/TextProvider";
+import { refreshTaxLines, useTaxTotals } from "@/state/taxTotals";
+
+import { PurchaseButtons } from "./PurchaseButtons";
+
+/** Lines entered during the trial can still be looked at. */
+function ViewLinesButton({ onPress }: { onPress: () => void }): ReactElement | null {
+  const t = useText();
+  const hasLines = useTaxTotals(({ lines }) => Boolean(lines?.length));
+  useEffect(() => void refreshTaxLines(), []);
+  return hasLines ? <Button look="plain" label={t.purchase.viewLines} onPress={onPress} /> : null;
+}
+
+export function PurchaseSheet({ onViewLines }: { onViewLines?: () => void }): ReactElement {
+  const t = useText();
+  return (
+    <Sheet title={t.purchase.title}>
+      <View className="gap-2 px-1">
+        <Text className="text-sm text-ink">{t.purchase.once}</Text>
+        {t.purchase.features.map((feature) => (
+          <View key={feature} className="flex-row gap-2">
+            <Icon name="check" color="accent" size={20} />
+            <Text className="flex-1 text-sm font-medium text-ink">{feature}</Text>
+          </View>
+        ))}
+      </View>
+      <Caption>{t.purchase.staysFree}</Caption>
+      <PurchaseButtons />
+      {onViewLines && <ViewLinesButton onPress={onViewLines} />}
+      <Button look="plain" label={t.common.close} onPress={dismissOverlay} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { dayText } from "@/components/dates/dateText";
+import type { Catalogue } from "@/locales/en";
+import { formatClock } from "@/rules/time/clock";
+import { crossesMidnight, type Shift } from "@/rules/time/shift";
+import type { DatedShift } from "@/rules/work/entry";
+
+/** Such as `22:00 – 6:00 (next day)`. */
+export function timesText(shift: Shift, t: Catalogue): string {
+  const out = formatClock(shift.outMin);
+  return t.dates.range(
+    formatClock(shift.inMin),
+    crossesMidnight(shift) ? t.time.nextDay(out) : out,
+  );
+}
+
+export function entryText(shift: DatedShift, t: Catalogue): string {
+  return `${dayText(shift.date, t)} ${timesText(shift, t)}`;
+}

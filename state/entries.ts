@@ -1,0 +1,53 @@
+import { loadEntries, removeEntry, saveEntry } from "@/data/entries";
+import {
+  type DatedShift,
+  type Doubt,
+  doubtsAbout,
+  entryFields,
+  overlaps,
+  type WorkEntry,
+} from "@/rules/work/entry";
+import { payMonthOf, withNeighbours } from "@/rules/work/period";
+import type { Person } from "@/rules/work/person";
+
+import { db, showing, stamp } from "./database";
+import { showPeriod } from "./period";
+
+export interface ShiftCheck {
+  /** The stored entry that it overlaps, which forbids saving. */
+  clash: WorkEntry | undefined;
+  doubts: Doubt[];
+}
+
+export async function checkShift(
+  person: Person,
+  shift: DatedShift,
+  before?: WorkEntry,
+): Promise<ShiftCheck> {
+  const nearby = await loadEntries(
+    db,
+    person.id,
+    withNeighbours({ from: shift.date, to: shift.date }),
+  );
+  const others = nearby.filter((entry) => entry.id !== before?.id);
+  return {
+    clash: others.find((other) => overlaps(shift, other)),
+    doubts: doubtsAbout(shift, others, before),
+  };
+}
+
+/** The list then shows the period that the entry is in. */
+export function storeEntry(
+  person: Person,
+  shift: DatedShift,
+  before?: WorkEntry,
+): Promise<boolean> {
+  const entry = { ...stamp(before), ...entryFields(person.id, shift) };
+  return showing(saveEntry(db, entry, before), () =>
+    showPeriod(person, payMonthOf(shift.date, person.closingDay)),
+  );
+}
+
+export function deleteEntry(person: Person, entry: WorkEntry): Promise<boolean> {
+  return showing(removeEntry(db, entry), () => showPeriod(person));
+}
