@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/base/Button";
+import { Form } from "@/components/base/Form";
+import { Group } from "@/components/base/Group";
+import { ValueRow } from "@/components/base/Rows";
+import { Segmented } from "@/components/base/Segmented";
+import { TextAction } from "@/components/base/TextAction";
+import { NumberField, SIGNED_KEYBOARD } from "@/components/form/ReadField";
+import { Page } from "@/components/shell/Page";
+import { useText } from "@/locales/TextProvider";
+import { MARGIN_FIELDS, MARGIN_MODES, solveMargin } from "@/rules/margin";
+import { plain } from "@/rules/number/decimal";
+import { formatNumber } from "@/rules/number/format";
+import { sendToCalculator } from "@/state/calculator";
+import { chooseMarginMode, clearMargin, typeInMargin, useMargin } from "@/state/margin";
+import { useSettings } from "@/state/settings";
+
+import { open } from "./routes";
+
+export function MarginScreen(): ReactElement {
+  const t = useText();
+  const form = useMargin();
+  const rounding = useSettings((settings) => settings.rounding);
+  const { worked, answer, problems } = solveMargin(form, rounding);
+  const send = (): void => {
+    if (answer) sendToCalculator(plain(answer.value));
+    open("Calculator");
+  };
+  return (
+    <Page
+      title={t.screens.Margin}
+      action={form.edited.length > 0 && <TextAction label={t.common.clear} onPress={clearMargin} />}
+    >
+      <Form buttons={<Button grow label={t.margin.send} disabled={!answer} onPress={send} />}>
+        <Segmented
+          label={t.margin.mode}
+          options={MARGIN_MODES}
+          value={form.mode}
+          nameOf={(mode) => t.margin.modes[mode]}
+          onChange={chooseMarginMode}
+        />
+        <Group caption={answer ? undefined : t.margin.hint}>
+          {MARGIN_FIELDS.map((field) => (
+            <NumberField
+              key={field}
+              label={field === "percent" ? t.margin.modes[form.mode] : t.margin[field]}
+              suffix={field === "percent" ? "%" : t.people.yen}
+              keyboardType={field === "percent" ? SIGNED_KEYBOARD : "decimal-pad"}
+              value={
+                field !== worked ? form.texts[field] : answer ? formatNumber(answer.value) : ""
+              }
+              badge={field === worked && answer ? t.margin.workedOut : undefined}
+              problem={problems[field]}
+              onChangeText={(text) => typeInMargin(field, text)}
+            />
+          ))}
+        </Group>
+        {answer && (
+          <Group>
+            <ValueRow label={t.margin.profit} value={t.common.yen(formatNumber(answer.profit))} />
+            <ValueRow
+              label={t.margin.modes[form.mode === "margin" ? "ratio" : "margin"]}
+              value={`${formatNumber(answer.otherPercent)}%`}
+            />
+          </Group>
+        )}
+      </Form>
+    </Page>
+  );
+}
