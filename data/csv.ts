@@ -4,7 +4,8 @@ import { formatClock } from "@/rules/time/clock";
 import type { CountedEntry } from "@/rules/work/hours";
 
 /** What a spreadsheet would run as a formula, or turn into a number, date or truth value. */
-const NOT_TEXT = /^\s*[=+\-@＝＋－＠−]|^(?=.*[\d０-９])[\d０-９\s.,:/%¥$()eE+\-年月日]+$|^(true|false)$/i;
+const NOT_TEXT =
+  /^\s*[=+\-@＝＋－＠−]|^(?=.*[\d０-９])[\d０-９\s.,:/%¥$()eE+\-年月日]+$|^(true|false)$/i;
 
 /** UTF-8 text with a BOM and CRLF line ends. Every time and duration is H:MM. */
 export function entriesCsv(

@@ -1,10 +1,10 @@
 // Redraws assets/ from the palette: npx tsx scripts/drawIcons.ts
-// Set CHROMIUM_PATH to use an installed browser in place of Playwright's own.
 import path from "node:path";
 
 import { chromium } from "@playwright/test";
 
 import { PALETTES } from "../theme/palette";
+import { chromiumOptions } from "./chromium";
 
 interface Picture {
   file: string;
@@ -60,7 +60,7 @@ function draw({ pixels, scale, ink, ground = "transparent" }: Picture): string {
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage();
     for (const picture of PICTURES) {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { decimalHours, formatClock, hoursToMinutes } from "@/rules/time/clock";
 import { overtimeBeyond, readShift, workedMinutes } from "@/rules/time/shift";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 /** Runs a property on a fixed seed, so that a failure repeats. */
 export function check(property, numRuns = 500) {

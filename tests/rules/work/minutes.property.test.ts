@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { inRange } from "@/rules/time/calendar";
 import { countHours } from "@/rules/work/hours";

@@ -1,0 +1,118 @@
+import { readFile } from "node:fs/promises";
+
+import { test as base, expect } from "@playwright/test";
+
+import { en } from "@/locales/en";
+import { ja } from "@/locales/ja";
+import { serve } from "@/scripts/serve";
+
+import { testIdsOf } from "../../support/keys";
+import { NOW } from "../../support/records";
+
+/** The app as a user works it. Only what is on the top screen can be found. */
+function driver(page, t) {
+  const shown = (locator) => locator.and(page.locator(":visible:not([aria-hidden=true] *)"));
+  const role = (kind) => (name) => page.getByRole(kind, { name, exact: true });
+  const app = {
+    page,
+    t,
+    id: (testId) => shown(page.getByTestId(testId)),
+    text: (text) => shown(page.getByText(text).and(page.locator(":not([role=status])"))),
+    button: role("button"),
+    field: role("textbox"),
+    radio: role("radio"),
+    tap: (name) => app.button(name).tap(),
+    confirm: (name) => page.getByRole("dialog").getByRole("button", { name, exact: true }).tap(),
+    back: () => app.tap(t.common.back),
+    tab: (name) => app.id(`tab-${name}`).tap(),
+    async menu(name) {
+      await app.id("menu").tap();
+      await page.getByRole("menuitem", { name: t.screens[name] }).tap();
+    },
+    async centre(testId) {
+      const { x, y, width, height } = await app.id(testId).boundingBox();
+      return { x: x + width / 2, y: y + height / 2 };
+    },
+    async keys(script) {
+      const places = {};
+      for (const testId of testIdsOf(script)) {
+        const { x, y } = (places[testId] ??= await app.centre(testId));
+        await page.touchscreen.tap(x, y);
+      }
+    },
+    async fill(texts) {
+      for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
+    },
+    /** Taps a saving button, after the time in which the app would take it for a double tap. */
+    async save(name = t.common.save) {
+      await page.waitForTimeout(320);
+      await app.tap(name);
+    },
+    async download(name) {
+      const [file] = await Promise.all([page.waitForEvent("download"), app.save(name)]);
+      return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
+    },
+    async pick(contents) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        app.tap(t.backup.import),
+      ]);
+      await chooser.setFiles({ name: "backup.json", mimeType: "", buffer: Buffer.from(contents) });
+    },
+    async importBackup(contents, mode = "replace") {
+      await app.tab("Settings");
+      await app.pick(contents);
+      await app.confirm(t.backup.modes[mode]);
+      await expect(app.id("backup-outcome")).toContainText(t.backup.done[mode]);
+    },
+    async addPerson(name, fields = {}) {
+      await app.tab("WorkRecords");
+      await app.tap(t.common.add);
+      await app.fill({ [t.people.name]: name, ...fields });
+      await app.save();
+      await app.id("person-row").filter({ hasText: name }).tap();
+    },
+    /** Lets pending writes land, then starts the app afresh. */
+    async restart() {
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
+      await page.reload();
+      await app.id("keypad").waitFor();
+    },
+    setDate: (ms) => page.clock.setFixedTime(ms),
+  };
+  return app;
+}
+
+export const test = base.extend({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const site = await serve("dist");
+      await provide(site);
+      site.close();
+    },
+    { scope: "worker" },
+  ],
+  /** A fresh install on 6 January 2027. Any error or outside request fails the test. */
+  app: async ({ page, locale, site }, provide) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.message));
+    page.on("console", (line) => line.type() === "error" && faults.push(line.text()));
+    page.on(
+      "request",
+      (request) =>
+        request
+          .url()
+          .replace(/^blob:/, "")
+          .startsWith(site.url) || faults.push(request.url()),
+    );
+    const app = driver(page, locale.startsWith("ja") ? ja : en);
+    await app.setDate(NOW);
+    await page.goto(site.url);
+    await app.id("keypad").waitFor();
+    await provide(app);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
