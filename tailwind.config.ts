@@ -13,6 +13,10 @@ const config: Config = {
   presets: [require("nativewind/preset")],
   theme: {
     colors: Object.fromEntries(Object.keys(PALETTES.light).map((role) => [role, `var(--${role})`])),
+    extend: {
+      keyframes: { rise: { from: { transform: "translateY(100%)" } } },
+      animation: { rise: "rise 180ms ease-out" },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>

@@ -26,7 +26,7 @@ export function ListCard({
 }: Props): ReactElement {
   const body = (
     <>
-      <View className="max-w-full">
+      <View className="grow basis-2/5">
         <Text numberOfLines={3} style={TABULAR} className="text-base text-ink">
           {title}
         </Text>
@@ -38,7 +38,7 @@ export function ListCard({
         {warning ? <Text className="text-[13px] font-semibold text-danger">{warning}</Text> : null}
       </View>
       {amount ? (
-        <Text style={TABULAR} className="max-w-full grow text-right text-lg font-bold text-ink">
+        <Text style={TABULAR} className="ml-auto max-w-full text-right text-lg font-bold text-ink">
           {amount}
         </Text>
       ) : null}

@@ -44,7 +44,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={dismissOverlay}
-          className="absolute inset-0 items-center justify-end"
+          className="absolute inset-0 items-center justify-end overflow-hidden"
         >
           <Pressable
             role="button"

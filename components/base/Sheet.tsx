@@ -1,30 +1,23 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
-import { Animated, Platform, ScrollView, Text, View } from "react-native";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { ScrollView, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRoom } from "@/theme/sizing";
 
 import { announce } from "./announce";
+import { Rise } from "./Rise";
 
 /** A panel that rises from the bottom edge. Pass it to `showOverlay`. */
 export function Sheet({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useRoom();
-  const [offset] = useState(() => new Animated.Value(48));
-  useEffect(() => {
-    announce(title);
-    Animated.timing(offset, {
-      toValue: 0,
-      duration: 120,
-      useNativeDriver: Platform.OS !== "web",
-    }).start();
-  }, [offset, title]);
+  useEffect(() => announce(title), [title]);
   return (
-    <Animated.View style={{ width, transform: [{ translateY: offset }] }}>
+    <Rise>
       <View
         role="dialog"
         aria-label={title}
-        style={{ maxHeight: height - insets.top - 48 }}
+        style={{ width, maxHeight: height - insets.top - 48 }}
         className="rounded-t-3xl bg-card"
       >
         <ScrollView
@@ -37,6 +30,6 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
           {children}
         </ScrollView>
       </View>
-    </Animated.View>
+    </Rise>
   );
 }

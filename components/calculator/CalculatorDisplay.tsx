@@ -78,7 +78,7 @@ export function CalculatorDisplay(): ReactElement {
   );
   return (
     <DisplayCard>
-      <View className="flex-1 flex-row items-start gap-2 pt-1">
+      <View className="grow flex-row items-start gap-2 pt-1">
         <RateSwitch />
         <Indicators width={width - SWITCH_WIDTH - 8} />
       </View>

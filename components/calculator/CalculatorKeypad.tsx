@@ -19,5 +19,5 @@ const GRID: Grid<CalculatorKey> = {
 };
 
 export function CalculatorKeypad(): ReactElement {
-  return <Keypad grid={GRID} faceOf={faceOf} share={0.52} onKey={pressKey} />;
+  return <Keypad grid={GRID} faceOf={faceOf} share={0.56} onKey={pressKey} />;
 }

@@ -26,6 +26,6 @@ export function useDisplaySizes(): DisplaySizes {
 /** The card above a keypad. It takes the height that the keypad leaves. */
 export function DisplayCard({ children }: PropsWithChildren): ReactElement {
   return (
-    <View className="mx-3 my-2 flex-1 justify-end rounded-2xl bg-card px-3 py-2">{children}</View>
+    <View className="mx-3 my-2 grow justify-end rounded-2xl bg-card px-3 py-2">{children}</View>
   );
 }

@@ -5,6 +5,7 @@ import { FitText } from "@/components/base/FitText";
 import { Icon } from "@/components/base/Icon";
 import { LockMark } from "@/components/base/LockMark";
 import { useText } from "@/locales/TextProvider";
+import { fitFontSize } from "@/theme/sizing";
 
 import { activation } from "./activation";
 import type { KeyFace, KeyLook } from "./faces";
@@ -38,7 +39,9 @@ export function Key<Name extends string>({
 }: Props<Name>): ReactElement {
   const t = useText();
   const look = LOOKS[face.look];
-  const size = Math.min(look.size * pad.textScale, (cell.bottom - cell.top) * pad.height * 0.72);
+  const width = (cell.right - cell.left) * pad.width - 5;
+  const tallest = Math.min(look.size * pad.textScale, (cell.bottom - cell.top) * pad.height * 0.72);
+  const size = fitFontSize(face.sizedAs ?? "", width, tallest);
   return (
     <View
       testID={`key-${cell.key}`}
@@ -51,7 +54,7 @@ export function Key<Name extends string>({
       {face.icon ? (
         <Icon name={face.icon} color="danger" size={Math.round(size * 1.2)} />
       ) : (
-        <FitText width={(cell.right - cell.left) * pad.width - 5} size={size} className={look.text}>
+        <FitText width={width} size={size} className={look.text}>
           {face.label}
         </FitText>
       )}

@@ -32,7 +32,7 @@ function HeldKeys({ held }: { held: Held }): ReactElement[] {
 interface Props<Name> {
   grid: Grid<Name>;
   faceOf: (key: Name, t: Catalogue) => KeyFace;
-  /** The keypad's share of the window's height. No key gets less than a thumb needs. */
+  /** Its share of the window's height. It gives way to the display, down to what a thumb needs. */
   share: number;
   onKey: (key: Name) => void;
 }
@@ -50,8 +50,10 @@ export function Keypad<Name extends string>({
   const [held] = useState<Held>(() => createStore(() => []));
   const cells = cellsOf(grid);
   const weights = weightsOf(grid);
-  const least = (MIN_TARGET / Math.min(...weights)) * weights.reduce((sum, weight) => sum + weight);
-  const pad = { ...room, height: Math.ceil(Math.max(least + 1, room.height * share)) };
+  const minHeight =
+    Math.ceil((MIN_TARGET / Math.min(...weights)) * weights.reduce((sum, weight) => sum + weight)) +
+    1;
+  const pad = { ...room, height: Math.max(minHeight, Math.round(room.height * share)) };
 
   const press = (cell: Cell<Name>): Release => {
     const shade = { ...cell };
@@ -70,8 +72,8 @@ export function Keypad<Name extends string>({
       ref={ref}
       testID="keypad"
       collapsable={false}
-      style={{ height: pad.height }}
-      className="web:touch-none web:select-none"
+      style={{ height: pad.height, minHeight }}
+      className="shrink web:touch-none web:select-none"
     >
       {cells.map((cell) => (
         <Key

@@ -65,7 +65,10 @@ export function TouchSurface({ children }: PropsWithChildren): ReactElement {
 
   const lift = (event: GestureResponderEvent): void => {
     for (const { identifier } of Array.from(event.nativeEvent.changedTouches)) {
-      fingers.get(identifier)?.release?.();
+      const release = fingers.get(identifier)?.release;
+      // A browser would follow with a click, on whatever the key has opened under the finger.
+      if (release && event.cancelable) event.preventDefault();
+      release?.();
       fingers.delete(identifier);
     }
   };

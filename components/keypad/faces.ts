@@ -12,6 +12,8 @@ export interface KeyFace {
   look: KeyLook;
   /** Drawn in the place of the label. */
   icon?: IconName;
+  /** The longest label among its neighbours, which all shrink to the size that this one needs. */
+  sizedAs?: string;
 }
 
 const LABELS = { percent: "%", gt: "GT", "m-plus": "M+", "m-minus": "M−", mr: "MR" } as const;
@@ -35,7 +37,7 @@ export function faceOf(key: CalculatorKey | "sign", t: Catalogue): KeyFace {
       return { label: "=", spoken, look: "main" };
     case "tax-in":
     case "tax-out":
-      return { label: spoken, spoken, look: "tax" };
+      return { label: spoken, spoken, look: "tax", sizedAs: t.keys["tax-out"] };
     case "constant":
       return { label: spoken, spoken, look: "function" };
     case "ac":

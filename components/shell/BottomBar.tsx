@@ -32,6 +32,7 @@ function TabButton({
       testID={`tab-${tab}`}
       role="button"
       accessibilityState={{ selected: isCurrent }}
+      aria-current={isCurrent && "page"}
       onPress={() => onOpen(tab)}
       className="min-w-12 grow items-center justify-center gap-0.5 active:bg-pressed"
     >

@@ -31,7 +31,10 @@ function MenuItem({ destination, onOpen }: Props & { destination: Destination })
         </View>
         {locked && <LockMark />}
       </View>
-      <Text maxFontSizeMultiplier={1.15} className="text-center text-xs font-medium text-ink">
+      <Text
+        maxFontSizeMultiplier={1.15}
+        className="max-w-20 text-center text-xs font-medium text-ink"
+      >
         {name}
       </Text>
     </Pressable>

@@ -38,7 +38,12 @@ function rateOf(key: RateKey): TaxRate {
 
 function amountFace(key: AmountKey | RateKey, t: Catalogue): KeyFace {
   if (!isRateKey(key)) return faceOf(key, t);
-  return { label: `${rateOf(key)}%`, spoken: t.taxTotals.addAt(rateOf(key)), look: "main" };
+  return {
+    label: `${rateOf(key)}%`,
+    spoken: t.taxTotals.addAt(rateOf(key)),
+    look: "main",
+    sizedAs: "00%",
+  };
 }
 
 /** Digits, and one tall key for each rate, which adds the line. */

@@ -50,7 +50,7 @@ export function TimePane(): ReactElement {
   return (
     <TouchSurface>
       <TimeDisplay />
-      <Keypad grid={GRID} faceOf={faceOf} share={0.44} onKey={pressTimeKey} />
+      <Keypad grid={GRID} faceOf={faceOf} share={0.48} onKey={pressTimeKey} />
     </TouchSurface>
   );
 }

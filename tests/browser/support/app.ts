@@ -78,7 +78,7 @@ function driver(page, t) {
       await page.reload();
       await app.id("keypad").waitFor();
     },
-    setDate: (ms) => page.clock.setFixedTime(ms),
+    setDate: (ms) => page.clock.setSystemTime(ms),
   };
   return app;
 }
