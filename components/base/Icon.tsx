@@ -1,11 +1,11 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import Feather from "@expo/vector-icons/Feather";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ColorRole } from "@/theme/palette";
 import { usePalette } from "@/theme/usePalette";
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof Feather.glyphMap;
 
 interface Props {
   name: IconName;
@@ -18,7 +18,7 @@ export function Icon({ name, color = "ink", size = 24 }: Props): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={palette[color]} />
+      <Feather name={name} size={size} color={palette[color]} />
     </View>
   );
 }

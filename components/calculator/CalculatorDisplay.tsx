@@ -8,9 +8,11 @@ import { DisplayValue } from "@/components/keypad/DisplayValue";
 import { ExpressionLine } from "@/components/keypad/ExpressionLine";
 import { PadSwitch } from "@/components/keypad/PadSwitch";
 import { useText } from "@/locales/TextProvider";
-import { shownNumber } from "@/rules/calculator/display";
+import { shownNumber, shownText } from "@/rules/calculator/display";
+
 import { tokensOf } from "@/rules/calculator/tape";
-import { myriadReading, withCommas } from "@/rules/number/format";
+
+import { myriadReading } from "@/rules/number/format";
 import { TAX_RATES } from "@/rules/tax/tax";
 import { chooseRate, useCalculator } from "@/state/calculator";
 
@@ -35,17 +37,6 @@ function RateSwitch(): ReactElement {
       onChange={chooseRate}
     />
   );
-}
-
-function Expression(): ReactElement {
-  const tape = useCalculator((state) => state.tape);
-  const closed = useCalculator((state) => state.result !== null);
-  return <ExpressionLine testID="display-expression" tokens={tokensOf(tape)} closed={closed} />;
-}
-
-function Value(): ReactElement {
-  const shown = useCalculator(shownNumber);
-  return <DisplayValue testID="display-value" text={shown && withCommas(shown)} />;
 }
 
 function Footer(): ReactElement {
@@ -82,8 +73,14 @@ export function CalculatorDisplay(): ReactElement {
         <RateSwitch />
         <Indicators width={width - SWITCH_WIDTH - 8} />
       </View>
-      <Expression />
-      <Value />
+      <ExpressionLine
+        testID="display-expression"
+        store={useCalculator}
+        formulaOf={(state) => state.tape}
+        tokensOf={tokensOf}
+        isClosed={(state) => state.result !== null}
+      />
+      <DisplayValue testID="display-value" store={useCalculator} textOf={shownText} />
       <Footer />
     </DisplayCard>
   );

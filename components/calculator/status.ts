@@ -1,9 +1,8 @@
 import type { Catalogue } from "@/locales/en";
-import { shownNumber } from "@/rules/calculator/display";
+import { shownText } from "@/rules/calculator/display";
 import { taxLabel } from "@/rules/calculator/formula";
 import type { Calculator } from "@/rules/calculator/state";
 import { shownTaxStep } from "@/rules/calculator/taxKeys";
-import { withCommas } from "@/rules/number/format";
 
 /** The words beside the number: the cause of an E, a remark, or which tax figure it is. */
 export function statusText(state: Calculator, { calculator }: Catalogue): string {
@@ -20,5 +19,5 @@ export function statusText(state: Calculator, { calculator }: Catalogue): string
 export function spokenResult(state: Calculator, t: Catalogue): string {
   const status = statusText(state, t);
   if (state.entry?.origin === "typed") return status;
-  return `${status} ${withCommas(shownNumber(state) ?? "")}`.trim();
+  return `${status} ${shownText(state) ?? ""}`.trim();
 }

@@ -33,12 +33,7 @@ export function DateField({ problem, ...field }: Omit<ReadFieldProps, "label">):
       problem={settled || field.submitted ? problem : undefined}
       trailing={
         field.readOnly ? null : (
-          <IconButton
-            icon="calendar-month"
-            color="accent"
-            label={t.dates.pickDate}
-            onPress={pick}
-          />
+          <IconButton icon="calendar" color="accent" label={t.dates.pickDate} onPress={pick} />
         )
       }
       {...field}

@@ -27,7 +27,7 @@ export function DeleteAction({ feature, title, describe, onDelete }: Props): Rea
   };
   return (
     <IconButton
-      icon="delete-outline"
+      icon="trash-2"
       color="danger"
       label={t.common.delete}
       locked={locked}

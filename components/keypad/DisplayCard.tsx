@@ -9,6 +9,7 @@ export interface DisplaySizes {
   value: number;
   /** The font size of the lines above and below the value. */
   line: number;
+  lineHeight: number;
 }
 
 /** A short screen has no height to spare, so its display does not follow the text size far. */
@@ -16,10 +17,12 @@ export function useDisplaySizes(): DisplaySizes {
   const { width, height, textScale } = useRoom();
   const isShort = height < 700;
   const scale = isShort ? Math.min(textScale, 1.1) : textScale;
+  const line = (isShort ? 15 : 18) * scale;
   return {
     width: width - 48,
     value: (isShort ? 38 : 56) * Math.min(scale, 1.3),
-    line: (isShort ? 15 : 18) * scale,
+    line,
+    lineHeight: Math.ceil(line * 1.6),
   };
 }
 

@@ -19,10 +19,10 @@ const STATUS_SHARE = 0.42;
 
 /** The line under the large number. Its height never changes. */
 export function DisplayFooter({ status, reading, testID }: Props): ReactElement {
-  const { width, line } = useDisplaySizes();
+  const { width, line, lineHeight } = useDisplaySizes();
   const statusWidth = status ? width * (reading ? STATUS_SHARE : 1) : 0;
   return (
-    <View style={{ height: Math.ceil(line * 1.6) }} className="flex-row items-center">
+    <View style={{ height: lineHeight }} className="flex-row items-center">
       {status && (
         <Chip
           testID="display-status"

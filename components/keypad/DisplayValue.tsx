@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 
 import { FitText } from "@/components/base/FitText";
 import { toast } from "@/components/base/Toast";
@@ -8,17 +9,33 @@ import { useText } from "@/locales/TextProvider";
 
 import { useDisplaySizes } from "./DisplayCard";
 
-interface Props {
+interface Props<State> {
+  store: StoreApi<State>;
   /** The number as shown, or null for E. */
-  text: string | null;
+  textOf: (state: State) => string | null;
   testID: string;
 }
 
-/** The large number. A long press copies it without its commas. */
-export function DisplayValue({ text, testID }: Props): ReactElement {
-  const t = useText();
+function Digits<State>({ store, textOf, testID }: Props<State>): ReactElement {
   const { width, value } = useDisplaySizes();
+  const text = useStore(store, textOf);
+  return (
+    <FitText
+      testID={testID}
+      width={width}
+      size={value}
+      className={`text-right font-bold ${text === null ? "text-danger" : "text-ink"}`}
+    >
+      {text ?? "E"}
+    </FitText>
+  );
+}
+
+/** The large number. A long press copies it without its commas. */
+export function DisplayValue<State>(props: Props<State>): ReactElement {
+  const t = useText();
   const copy = async (): Promise<void> => {
+    const text = props.textOf(props.store.getState());
     if (text === null) return;
     const copied = await copyText(text.replace(/,|\.$/g, ""));
     toast(
@@ -35,14 +52,7 @@ export function DisplayValue({ text, testID }: Props): ReactElement {
       onAccessibilityAction={copy}
       className="web:select-none"
     >
-      <FitText
-        testID={testID}
-        width={width}
-        size={value}
-        className={`text-right font-bold ${text === null ? "text-danger" : "text-ink"}`}
-      >
-        {text ?? "E"}
-      </FitText>
+      <Digits {...props} />
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import { ScrollView, Text, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 
 import { useText } from "@/locales/TextProvider";
 import { formulaText } from "@/rules/calculator/formula";
@@ -15,51 +16,75 @@ const PIECE = 24;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 const SCROLLER = { ...MIRRORED, flexGrow: 0 };
 
-interface Props {
-  tokens: readonly Token[];
+interface Props<State, Formula> {
+  store: StoreApi<State>;
+  /** The part of the state that changes only when the formula does. */
+  formulaOf: (state: State) => Formula;
+  tokensOf: (formula: Formula) => readonly Token[];
   /** Whether to end it with `=`. */
-  closed: boolean;
+  isClosed: (state: State) => boolean;
   testID: string;
 }
 
-export function ExpressionLine({ tokens, closed, testID }: Props): ReactElement {
+function Pieces<State, Formula>({
+  store,
+  formulaOf,
+  tokensOf,
+  isClosed,
+}: Props<State, Formula>): ReactElement[] {
   const t = useText();
-  const { line } = useDisplaySizes();
+  const { line, lineHeight } = useDisplaySizes();
+  const tokens = tokensOf(useStore(store, formulaOf));
+  const closed = useStore(store, isClosed);
+  const style = { ...TABULAR, fontSize: line, lineHeight };
+  return Array.from({ length: Math.ceil(tokens.length / PIECE) || 1 }, (_, n) => {
+    const end = (n + 1) * PIECE;
+    const after = end < tokens.length ? " " : closed ? " =" : "";
+    return (
+      <Text
+        key={n}
+        allowFontScaling={false}
+        style={style}
+        className="text-muted web:whitespace-pre"
+      >
+        {formulaText(tokens.slice(n * PIECE, end), t.calculator.taxWords) + after}
+      </Text>
+    );
+  });
+}
+
+/** The formula so far. It can be scrolled back, and any key brings its newest part into view. */
+export function ExpressionLine<State, Formula>(props: Props<State, Formula>): ReactElement {
+  const { store, testID } = props;
+  const { lineHeight } = useDisplaySizes();
   const scroller = useRef<ScrollView>(null);
   const scrolledBack = useRef(false);
-  useEffect(() => {
-    if (scrolledBack.current) scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [tokens]);
-
-  const pieces = Array.from({ length: Math.ceil(tokens.length / PIECE) }, (_, n) => {
-    const text = formulaText(tokens.slice(n * PIECE, (n + 1) * PIECE), t.calculator.taxWords);
-    return n > 0 ? ` ${text}` : text;
-  });
-  const height = Math.ceil(line * 1.6);
-  const style = { ...TABULAR, fontSize: line, lineHeight: height };
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        if (scrolledBack.current) scroller.current?.scrollTo({ x: 0, animated: false });
+      }),
+    [store],
+  );
   return (
     <ScrollView
       ref={scroller}
       horizontal
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
       onScroll={(event) => {
         scrolledBack.current = event.nativeEvent.contentOffset.x > 0;
       }}
       style={SCROLLER}
     >
-      <View accessible testID={testID} style={{ ...MIRRORED, height }} className="flex-row">
-        {[...pieces, closed ? " =" : ""].map((piece, n) => (
-          <Text
-            key={n}
-            allowFontScaling={false}
-            style={style}
-            className="text-muted web:whitespace-pre"
-          >
-            {piece}
-          </Text>
-        ))}
+      <View
+        accessible
+        testID={testID}
+        style={{ ...MIRRORED, height: lineHeight }}
+        className="flex-row"
+      >
+        <Pieces {...props} />
       </View>
     </ScrollView>
   );

@@ -73,7 +73,7 @@ export function Keypad<Name extends string>({
       testID="keypad"
       collapsable={false}
       style={{ height: pad.height, minHeight }}
-      className="shrink web:touch-none web:select-none"
+      className="shrink web:touch-none web:select-none web:[contain:strict]"
     >
       {cells.map((cell) => (
         <Key

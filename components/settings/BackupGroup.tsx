@@ -41,14 +41,9 @@ export function BackupGroup(): ReactElement {
           <Notice {...backupMessage(outcome, t)} />
         </View>
       )}
+      <ActionRow icon="upload" label={t.backup.export} disabled={busy} onPress={exportEverything} />
       <ActionRow
-        icon="file-upload"
-        label={t.backup.export}
-        disabled={busy}
-        onPress={exportEverything}
-      />
-      <ActionRow
-        icon="file-download"
+        icon="download"
         label={t.backup.import}
         disabled={busy}
         onPress={() => importFromFile(chooseMode)}

@@ -22,11 +22,11 @@ const GRID: Grid<TimeKey> = {
   ],
 };
 
-function TimeDisplay(): ReactElement {
+function TimeFooter(): ReactElement {
   const t = useText();
   const state = useTimeCalculator();
   const { clock, hours } = shownTime(state);
-  const { refusal, tokens, finished, entry } = state;
+  const { refusal, tokens, entry } = state;
   const cause =
     refusal === "formula-full" ? t.calculator.remarks[refusal] : refusal && t.problems[refusal];
   const spoken = cause ?? (entry === null && tokens.length > 0 ? clock : null);
@@ -34,22 +34,32 @@ function TimeDisplay(): ReactElement {
     if (spoken) announce(spoken);
   }, [spoken]);
   return (
-    <DisplayCard>
-      <ExpressionLine testID="time-expression" tokens={tokens} closed={finished} />
-      <DisplayValue testID="time-value" text={clock} />
-      <DisplayFooter
-        testID="time-hours"
-        status={cause ? { text: cause, danger: true } : null}
-        reading={hours && !cause ? t.common.hours(hours) : ""}
-      />
-    </DisplayCard>
+    <DisplayFooter
+      testID="time-hours"
+      status={cause ? { text: cause, danger: true } : null}
+      reading={hours && !cause ? t.common.hours(hours) : ""}
+    />
   );
 }
 
 export function TimePane(): ReactElement {
   return (
     <TouchSurface>
-      <TimeDisplay />
+      <DisplayCard>
+        <ExpressionLine
+          testID="time-expression"
+          store={useTimeCalculator}
+          formulaOf={(state) => state.tokens}
+          tokensOf={(tokens) => tokens}
+          isClosed={(state) => state.finished}
+        />
+        <DisplayValue
+          testID="time-value"
+          store={useTimeCalculator}
+          textOf={(state) => shownTime(state).clock}
+        />
+        <TimeFooter />
+      </DisplayCard>
       <Keypad grid={GRID} faceOf={faceOf} share={0.48} onKey={pressTimeKey} />
     </TouchSurface>
   );

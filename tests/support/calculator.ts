@@ -1,13 +1,11 @@
-import { shownNumber } from "@/rules/calculator/display";
+import { shownText } from "@/rules/calculator/display";
 import { press, switchRate } from "@/rules/calculator/press";
 import { newCalculator } from "@/rules/calculator/state";
-import { withCommas } from "@/rules/number/format";
 
 import { keysOf } from "./keys";
 
 export function displayOf(state) {
-  const shown = shownNumber(state);
-  return shown === null ? "E" : withCommas(shown);
+  return shownText(state) ?? "E";
 }
 
 /** Plays keys from a fresh install. `rows` is history as it stands afterwards. */
