@@ -15,7 +15,7 @@ import {
 } from "./schemas";
 import { Collection } from "./storage/collection";
 import type { KeyValueStore } from "./storage/keyValue";
-import { Storage, type StorageHealth } from "./storage/storage";
+import { Storage, type StorageHooks } from "./storage/storage";
 
 /** What the functions of this layer work on. */
 export interface Database {
@@ -30,11 +30,8 @@ export interface Database {
 
 const HISTORY_PAGE_ROWS = 50;
 
-export function openDatabase(
-  store: KeyValueStore,
-  onHealth: (health: StorageHealth) => void = () => undefined,
-): Database {
-  const storage = new Storage(store, onHealth);
+export function openDatabase(store: KeyValueStore, hooks: StorageHooks = {}): Database {
+  const storage = new Storage(store, hooks);
   const idOf = (row: { id: string }): string => row.id;
   return {
     storage,

@@ -8,15 +8,21 @@ import type { Stamped } from "@/rules/records";
 
 export const useStorageHealth = create<StorageHealth>(() => ({ unreadable: [], unsaved: false }));
 
-export const db = openDatabase(deviceStorage, (health) => {
-  const known = useStorageHealth.getState();
-  const isSame =
-    known.unsaved === health.unsaved && `${known.unreadable}` === `${health.unreadable}`;
-  if (!isSame) useStorageHealth.setState(health);
+/** Two frames: the display shows a key's result before its page is encoded and written. */
+const WRITE_DELAY_MS = 32;
+
+export const db = openDatabase(deviceStorage, {
+  onHealth: (health) => {
+    const known = useStorageHealth.getState();
+    const isSame =
+      known.unsaved === health.unsaved && `${known.unreadable}` === `${health.unreadable}`;
+    if (!isSame) useStorageHealth.setState(health);
+  },
+  beforeWrite: () => new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS)),
 });
 
-/** Tries again to write whatever is held only in memory. */
-export function retryWrites(): Promise<boolean> {
+/** Writes at once whatever is held only in memory, earlier failures included. */
+export function writeNow(): Promise<boolean> {
   return db.storage.flush();
 }
 

@@ -8,7 +8,7 @@ import { toast } from "@/components/base/Toast";
 import type { StorageHealth } from "@/data/storage/storage";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
-import { retryWrites, useStorageHealth } from "@/state/database";
+import { writeNow, useStorageHealth } from "@/state/database";
 
 function healthMessage({ unsaved, unreadable }: StorageHealth, t: Catalogue): Message | null {
   if (unsaved) return { text: t.storage.unsaved, danger: true };
@@ -37,7 +37,7 @@ export function StorageNotice(): ReactElement | null {
     <View testID="storage-notice" className="px-4 pb-2">
       <Notice {...message}>
         {health.unsaved ? (
-          <Button look="plain" label={t.storage.retry} onPress={retryWrites} />
+          <Button look="plain" label={t.storage.retry} onPress={writeNow} />
         ) : (
           <Button
             look="plain"

@@ -2,19 +2,19 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { checkAccess } from "@/state/access";
-import { retryWrites } from "@/state/database";
+import { writeNow } from "@/state/database";
 import { watchStore } from "@/state/purchase";
 
 const MINUTE = 60_000;
 
-/** Keeps the lock marks current, listens to the store, and retries unsaved writes on leaving. */
+/** Keeps the lock marks current, listens to the store, and writes everything out on leaving. */
 export function useUpkeep(): void {
   useEffect(() => {
     const timer = setInterval(checkAccess, MINUTE);
     const stopWatching = watchStore();
     const subscription = AppState.addEventListener("change", () => {
       checkAccess();
-      void retryWrites();
+      void writeNow();
     });
     return () => {
       clearInterval(timer);

@@ -11,6 +11,12 @@ export interface StorageHealth {
   unsaved: boolean;
 }
 
+export interface StorageHooks {
+  onHealth?: (health: StorageHealth) => void;
+  /** Awaited between a change and its write. `flush` never waits for it. */
+  beforeWrite?: () => Promise<void>;
+}
+
 /** Orders all reads and changes, and keeps track of what could not be read or written. */
 export class Storage {
   readonly directory: Directory;
@@ -21,7 +27,7 @@ export class Storage {
 
   constructor(
     readonly store: KeyValueStore,
-    private readonly onHealth: (health: StorageHealth) => void,
+    private readonly hooks: StorageHooks,
   ) {
     this.directory = new Directory(store);
     this.writes = new WriteQueue(store, this.directory);
@@ -38,7 +44,7 @@ export class Storage {
     return this.inTurn(async () => {
       await this.directory.list();
       const result = await task();
-      this.onHealth(this.health);
+      this.hooks.onHealth?.(this.health);
       return result;
     });
   }
@@ -46,13 +52,14 @@ export class Storage {
   /** Makes a change in memory and writes it. False when it is still only in memory. */
   async change(task: () => Promise<unknown>): Promise<boolean> {
     await this.read(task);
+    await this.hooks.beforeWrite?.();
     return this.flush();
   }
 
   async flush(): Promise<boolean> {
     const stored = await this.writes.flush();
     this.unsaved = !stored;
-    this.onHealth(this.health);
+    this.hooks.onHealth?.(this.health);
     return stored;
   }
 }

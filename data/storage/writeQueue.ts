@@ -1,6 +1,6 @@
 import type { Directory, Page } from "./directory";
 import type { KeyValueStore } from "./keyValue";
-import { inTurn, nextTurn } from "./turns";
+import { inTurn } from "./turns";
 
 export interface Write {
   /** The page's text, or null to remove it. Called only when the write happens. */
@@ -32,7 +32,7 @@ export class WriteQueue {
   flush(): Promise<boolean> {
     return this.inTurn(async () => {
       if (this.pending.size === 0) return true;
-      await nextTurn();
+
       await this.directory.list();
       if (!this.directory.listed) return false;
       // Keys are given out in the order the pages were made, whichever write then fails.

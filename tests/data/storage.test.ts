@@ -131,7 +131,7 @@ test.each(["get", "keys"])(
 test("a failed write is reported, kept in memory and retried with the next write", async () => {
   const store = memoryStore();
   const reports = [];
-  const db = openDatabase(store, (health) => reports.push(health.unsaved));
+  const db = openDatabase(store, { onHealth: (health) => reports.push(health.unsaved) });
   store.fails = (call) => call === "set";
   expect(await addHistory(db, historyItem(1))).toBe(false);
   expect(reports.at(-1)).toBe(true);
