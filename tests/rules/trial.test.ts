@@ -1,9 +1,8 @@
 import { newLicense } from "@/rules/settings";
 import { accessAt, isLocked } from "@/rules/trial";
 
-import { NOW } from "../support/records";
+import { DAY, NOW } from "../support/records";
 
-const DAY = 86_400_000;
 const license = newLicense(NOW);
 
 test.each([

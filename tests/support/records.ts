@@ -1,3 +1,4 @@
+export const DAY = 86_400_000;
 export const NOW = Date.parse("2027-01-06T03:00:00Z");
 
 const stamp = (id, seconds = 0) => ({

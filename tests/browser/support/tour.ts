@@ -1,6 +1,4 @@
-import { backupText, entry, historyItem, NOW, person, tokens } from "../../support/records";
-
-const DAY = 86_400_000;
+import { backupText, entry, historyItem, DAY, NOW, person, tokens } from "../../support/records";
 
 function sample(names) {
   const day = (date, ...shift) => entry(`2027-01-${date}`, ...shift);

@@ -1,0 +1,129 @@
+import { backupText, entry, person } from "../support/records";
+import { expect, test } from "./support/app";
+
+async function openPerson(app, fields = {}, entries = []) {
+  await app.importBackup(backupText({ persons: [person("p1", fields)], entries }));
+  await app.tab("WorkRecords");
+  await app.id("person-row").tap();
+}
+
+for (const timezoneId of ["Asia/Tokyo", "America/Los_Angeles"]) {
+  test.describe(() => {
+    test.use({ timezoneId });
+    test(`a week is copied with one tap a day, with a holiday wage (${timezoneId})`, async ({
+      app,
+    }) => {
+      const wages = { wageWeekend: 1100, wageHoliday: 1300, transportPerDay: 500 };
+      await app.importBackup(backupText({ persons: [person("p1", { closingDay: 20, ...wages })] }));
+      await app.tap("Holiday list");
+      await app.fill({ Date: "2027年1月11日" });
+      await app.tap("Add");
+      await expect(app.id("holiday-row")).toContainText("Mon, Jan 11, 2027");
+      await app.back();
+
+      await app.tab("WorkRecords");
+      await app.id("person-row").tap();
+      await expect(app.id("period")).toContainText("Dec 21 – Jan 20");
+      await app.tap("Add entry");
+      await app.tap("Pick from the calendar");
+      await app.confirm("Next month");
+      await expect(app.button("Fri, Jan 8, 2027")).toHaveText("8");
+      await app.confirm("Fri, Jan 8, 2027");
+      await app.fill({ "Clock-in": "1000", "Clock-out": "1200" });
+      await app.save("Save & next day");
+      await app.save("Save & next day");
+      await app.tap("Skip day");
+      await app.save();
+      await expect(app.id("entry-row")).toContainText([
+        "Fri, Jan 8",
+        "Sat, Jan 9",
+        "Mon, Jan 11 · Holiday",
+      ]);
+      await app.tap("Summary");
+      await expect(app.id(/^pay-/)).toHaveText(["¥6,800", "¥0", "¥0", "¥1,500", "¥8,300"]);
+    });
+  });
+}
+
+test("a double tap saves once", async ({ app }) => {
+  await openPerson(app);
+  await app.tap("Add entry");
+  await app.fill({ "Clock-in": "900", "Clock-out": "1700" });
+  await app.button("Save & next day").dblclick({ delay: 30 });
+  await expect(app.field("Date")).toHaveValue("2027-01-02");
+  await app.back();
+  await expect(app.id("entry-row")).toHaveCount(1);
+});
+
+test("a missing time, a long break and an overlap are refused, and a third entry asks", async ({
+  app,
+}) => {
+  const day = (from, to) => entry("2027-01-05", from, to);
+  await openPerson(app, {}, [
+    entry("2027-01-04", "22:00", "6:00"),
+    day("12:00", "13:00"),
+    day("14:00", "15:00"),
+  ]);
+  await app.tap("Add entry");
+  await app.fill({ Date: "2027/1/5", "Clock-in": "500" });
+  await app.save();
+  await expect(app.text("Fill this in")).toBeVisible();
+  await app.fill({ "Clock-out": "800", Break: "181" });
+  await expect(app.text("The break is longer than the shift")).toBeVisible();
+  await app.fill({ Break: "" });
+  await app.save();
+  await expect(app.text("Overlaps the entry on Mon, Jan 4 22:00 – 6:00")).toBeVisible();
+  await app.fill({ "Clock-in": "600" });
+  await app.save();
+  await expect(app.text("This day already has two entries")).toBeVisible();
+  await app.confirm("Save");
+  await expect(app.id("entry-row")).toHaveCount(4);
+});
+
+test("an entry can be moved to another month, and deleted", async ({ app }) => {
+  await openPerson(app, {}, [entry("2027-01-31", "9:00", "17:00")]);
+  await app.id("entry-row").tap();
+  await app.fill({ Date: "2027-02-01" });
+  await app.save();
+  await expect(app.id("period")).toContainText("Feb 2027");
+  await app.id("entry-row").tap();
+  await app.tap("Delete");
+  await app.confirm("Delete");
+  await expect(app.text("No entries in this period")).toBeVisible();
+  await app.id("period").tap();
+  await app.confirm("Jan");
+  await app.tap("Summary");
+  await expect(app.id("hours-worked")).toHaveText("0:00 (0.00 h)");
+  await expect(app.button("Save CSV")).toBeDisabled();
+  await expect(app.button("Share text")).toBeDisabled();
+});
+
+test("no wage hides the pay, and the exports carry the Summary", async ({ app }) => {
+  await openPerson(app, { name: "=1+1", wageRegular: null }, [
+    entry("2027-01-04", "9:00", "19:00", 60),
+  ]);
+  await app.tap("Summary");
+  await expect(app.id("hours-overtime")).toHaveText("1:00 (1.00 h)");
+  await expect(app.id(/^pay-/)).toHaveCount(0);
+  expect(await app.download("Save CSV")).toEqual({
+    name: "2027-01_=1+1.csv",
+    text: "\uFEFFperson,date,in,out,break,worked,night,overtime\r\n'=1+1,2027-01-04,9:00,19:00,1:00,9:00,0:00,1:00\r\n",
+  });
+  expect((await app.download("Share text")).text).toContain("Actual hours: 9:00 (9.00 h)");
+});
+
+test("editing a person shows at once, and deleting one names their entries", async ({ app }) => {
+  await openPerson(app, {}, [
+    entry("2027-01-04", "9:00", "17:00"),
+    entry("2026-03-04", "9:00", "17:00"),
+  ]);
+  await app.tap("Edit person");
+  await app.radio("15th").tap();
+  await app.save();
+  await expect(app.id("period")).toContainText("Dec 16 – Jan 15");
+  await app.tap("Edit person");
+  await app.tap("Delete");
+  await expect(app.text("This also deletes 2 work entries")).toBeVisible();
+  await app.confirm("Delete");
+  await expect(app.text("Add a person to start")).toBeVisible();
+});

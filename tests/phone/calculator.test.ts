@@ -1,0 +1,111 @@
+import { PALETTES } from "@/theme/palette";
+
+import { testIdsOf } from "../support/keys";
+import { launch } from "./support/launch";
+
+test("acceptance checks 1 to 3", async () => {
+  const app = await launch();
+  for (const [keys, shown] of [
+    ["1 + 2 * 3 =", "9"],
+    ["1000 in", "1,100"],
+    ["in", "100"],
+    ["AC 100 + 50 = = =", "250"],
+    ["GT", "600"],
+  ]) {
+    await app.keys(keys);
+    expect(app.text("display-value")).toBe(shown);
+  }
+});
+
+test("later fingers count when they are all sent to the first finger's view, as on Android", async () => {
+  const app = await launch();
+  const touches = testIdsOf("1 00 + 25 r8 in").map((testId, n) => app.touchOn(testId, n % 2));
+  for (const [n, touch] of touches.entries()) {
+    await app.send("display-value", "touchStart", touch);
+    if (n > 0) await app.send("display-value", "touchEnd", touches[n - 1]);
+  }
+  expect(app.text("display-expression")).toBe("100 + 25 Tax-In 8%");
+});
+
+test("two fingers reported to both their views, as on iOS, count once each", async () => {
+  const app = await launch();
+  const both = [app.touchOn("key-1", 0), app.touchOn("key-2", 1)];
+  await app.send("key-1", "touchStart", ...both);
+  await app.send("key-2", "touchStart", ...both);
+  expect(app.text("display-value")).toBe("12");
+  expect(app.screen.getAllByTestId("key-shade")).toHaveLength(2);
+});
+
+test("a finger whose lifting was never reported does not block the next press", async () => {
+  const app = await launch();
+  await app.send("key-5", "touchStart", app.touchOn("key-5"));
+  await app.keys("5");
+  expect(app.text("display-value")).toBe("55");
+  expect(app.screen.queryAllByTestId("key-shade")).toEqual([]);
+});
+
+test("VoiceOver, TalkBack and a keyboard press a key, and a touch's own click does not", async () => {
+  const app = await launch();
+  const key = (name) => app.screen.getByRole("button", { name });
+  await app.fire(key("7"), "accessibilityTap");
+  await app.fire(key("Double zero"), "click", { nativeEvent: {} });
+  await app.fire(key("9"), "click", { nativeEvent: { pointerType: "touch" } });
+  await app.fire(key("Tax-In"), "accessibilityTap");
+  const spoken = app.native.AccessibilityInfo.announceForAccessibilityWithOptions;
+  expect(spoken.mock.calls.map(([text]) => text)).toEqual(["Tax-In 10% 770"]);
+});
+
+test("each press gives one light haptic, by the system's own means", async () => {
+  const app = await launch();
+  await app.keys("1 2");
+  const { impactAsync, performAndroidHapticsAsync } = jest.requireMock("expo-haptics");
+  const calls = { ios: impactAsync.mock.calls, android: performAndroidHapticsAsync.mock.calls };
+  const expected = { ios: [["light"], ["light"]], android: [["keyboard-tap"], ["keyboard-tap"]] };
+  const os = app.native.Platform.OS;
+  expect(calls).toEqual({ ios: [], android: [], [os]: expected[os] });
+});
+
+test("a press redraws no key, and does not wait for storage", async () => {
+  const app = await launch();
+  const props = () => app.screen.getAllByTestId(/^key-(?!shade)/).map((key) => key.props);
+  const before = props();
+  app.store.fails = (call) => call === "set";
+  await app.keys("1 + 2 = in");
+  expect(app.text("display-value")).toBe("3");
+  expect(props().filter((after, n) => after !== before[n])).toEqual([]);
+});
+
+test("a long press copies the number", async () => {
+  const app = await launch();
+  await app.keys("1234.5");
+  await app.fire(app.id("display-value"), "longPress");
+  expect(jest.requireMock("expo-clipboard").setStringAsync).toHaveBeenCalledWith("1234.5");
+});
+
+test("at 320 wide and the largest font, the longest number and every label are whole", async () => {
+  const app = await launch({ window: { width: 320, height: 568, fontScale: 3.571 } });
+  await app.keys("0 - 999999999999 =");
+  // Widths in ems of these strings in Roboto Bold, with a tenth added for wider system fonts.
+  for (const [node, ems, room] of [
+    [app.id("display-value"), 8.01, 272],
+    [app.screen.getByText("Constant"), 4.11, 64],
+    [app.screen.getByText("Tax-Out"), 3.66, 64],
+  ]) {
+    expect(node.props.allowFontScaling).toBe(false);
+    expect(app.style(node).fontSize * ems * 1.1).toBeLessThan(room);
+    expect(app.style(node).fontSize).toBeGreaterThanOrEqual(12);
+  }
+  const smallest = parseFloat(app.style(app.id("key-gt")).height) / 100;
+  expect(app.style(app.id("keypad")).minHeight * smallest).toBeGreaterThanOrEqual(44);
+});
+
+test.each(["light", "dark"])(
+  "the %s appearance reaches the keys and the status bar",
+  async (scheme) => {
+    const app = await launch({ scheme, language: "ja-JP" });
+    expect(app.style(app.id("key-equals")).backgroundColor).toBe(PALETTES[scheme].accent);
+    expect(app.style(app.screen.getByText("税込")).color).toBe(PALETTES[scheme].accent);
+    const { barStyle } = app.screen.UNSAFE_getByType(app.native.StatusBar).props;
+    expect(barStyle).toBe(scheme === "dark" ? "light-content" : "dark-content");
+  },
+);

@@ -1,0 +1,16 @@
+/** A store that gives scripted answers after a delay. `confirm` reports a purchase made later. */
+export function fakeBilling({ online = true, purchase = "failed", restore = "failed" } = {}) {
+  const later = (answer) =>
+    jest.fn(() => new Promise((resolve) => setTimeout(resolve, 20, answer)));
+  const watchers = new Set();
+  return {
+    isAvailable: later(online),
+    purchase: later(purchase),
+    restore: later(restore),
+    watch(watcher) {
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    },
+    confirm: (token) => watchers.forEach((watcher) => watcher(token)),
+  };
+}
