@@ -13,6 +13,14 @@ export function shelfOf({ personId, date }: Pick<WorkEntry, "personId" | "date">
   return `${personShelves(personId)}/${monthOf(date)}`;
 }
 
+/**
+ * An entry that changes month is written here first. Every read looks here too and takes the
+ * newer copy, so that one write moves it, and a kill at any point neither loses nor doubles it.
+ */
+function movingShelf(personId: string): string {
+  return `${personShelves(personId)}/moving`;
+}
+
 export function shelvesOfPerson(db: Database, personId: string): string[] {
   return db.storage.directory.shelvesUnder(personShelves(personId));
 }
@@ -34,7 +42,10 @@ export async function loadEntries(
   personId: string,
   range: DateRange,
 ): Promise<WorkEntry[]> {
-  const shelves = monthsOf(range).map((date) => shelfOf({ personId, date }));
+  const shelves = [
+    movingShelf(personId),
+    ...monthsOf(range).map((date) => shelfOf({ personId, date })),
+  ];
   const entries = await db.storage.read(() => rowsOn(db, shelves));
   return entries.filter((entry) => inRange(entry.date, range));
 }
@@ -43,16 +54,38 @@ export function countEntries(db: Database, personId: string): Promise<number> {
   return db.storage.read(async () => (await rowsOn(db, shelvesOfPerson(db, personId))).length);
 }
 
+/** Puts each moved entry on its new month's shelf, then takes it off every other, the moving one last. */
+async function finishMoves(db: Database, personId: string): Promise<void> {
+  const moving = movingShelf(personId);
+  for (const moved of await db.entries.rows(moving)) {
+    const home = shelfOf(moved);
+    const newest = (await rowsOn(db, [moving, home])).find(({ id }) => id === moved.id);
+    await db.entries.put(newest ?? moved, home);
+    const others = shelvesOfPerson(db, personId).filter(
+      (shelf) => shelf !== home && shelf !== moving,
+    );
+    for (const shelf of [...others, moving]) await db.entries.remove(moved.id, shelf, true);
+  }
+}
+
 /** `before` is the entry as it was stored, which may lie in another month. */
-export function saveEntry(db: Database, entry: WorkEntry, before?: WorkEntry): Promise<boolean> {
-  return db.storage.change(async () => {
-    await db.entries.put(entry, shelfOf(entry));
-    if (before && shelfOf(before) !== shelfOf(entry)) {
-      await db.entries.remove(before.id, shelfOf(before), true);
-    }
+export async function saveEntry(
+  db: Database,
+  entry: WorkEntry,
+  before?: WorkEntry,
+): Promise<boolean> {
+  const { personId } = entry;
+  const moves = before !== undefined && shelfOf(before) !== shelfOf(entry);
+  const stored = await db.storage.change(async () => {
+    await finishMoves(db, personId);
+    await db.entries.put(entry, moves ? movingShelf(personId) : shelfOf(entry));
   });
+  return moves && stored ? db.storage.change(() => finishMoves(db, personId)) : stored;
 }
 
 export function removeEntry(db: Database, entry: WorkEntry): Promise<boolean> {
-  return db.storage.change(() => db.entries.remove(entry.id, shelfOf(entry)));
+  return db.storage.change(async () => {
+    await finishMoves(db, entry.personId);
+    await db.entries.remove(entry.id, shelfOf(entry));
+  });
 }

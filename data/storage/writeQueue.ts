@@ -21,6 +21,8 @@ export class WriteQueue {
 
   add(page: Page, write: Write): void {
     const last = write.last || (this.pending.get(page)?.last ?? false);
+    // Held writes land in the order in which they were asked for.
+    if (write.last) this.pending.delete(page);
     this.pending.set(page, { ...write, last });
   }
 

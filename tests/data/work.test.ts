@@ -2,7 +2,7 @@ import Papa from "papaparse";
 
 import { entriesCsv } from "@/data/csv";
 import { openDatabase } from "@/data/database";
-import { countEntries, loadEntries, saveEntry } from "@/data/entries";
+import { countEntries, loadEntries, removeEntry, saveEntry } from "@/data/entries";
 import { loadHolidays, removeHoliday, saveHoliday } from "@/data/holidays";
 import { loadPeople, removePerson } from "@/data/people";
 import { countHours } from "@/rules/work/hours";
@@ -44,17 +44,28 @@ test("deleting a person takes their entries and nobody else's", async () => {
   });
 });
 
-test("an entry moved to another month stays stored while the write there fails", async () => {
-  const before = entry("2027-01-31", "9:00", "17:00");
-  const moved = { ...before, date: "2027-02-01" };
-  const store = await storeWith({ persons: [person("p1")], entries: [before] });
-  const db = openDatabase(store);
-  store.fails = (call) => call === "set";
-  await saveEntry(db, moved, before);
-  expect((await afterRestart(store)).entries).toEqual([before]);
-  store.fails = () => false;
-  await db.storage.flush();
-  expect((await afterRestart(store)).entries).toEqual([moved]);
+test("a move to another month, stopped after any write, counts the entry exactly once", async () => {
+  const before = entry("2027-01-04", "9:00", "17:00");
+  const moved = { ...before, date: "2027-03-04", updatedAt: "2027-03-05T00:00:00Z" };
+  for (const allowed of range(5)) {
+    const store = await storeWith({ persons: [person("p1")], entries: [before] });
+    store.fails = (call) =>
+      call !== "get" &&
+      call !== "keys" &&
+      store.calls("set").length + store.calls("remove").length >= allowed;
+    await saveEntry(openDatabase(store), moved, before);
+    store.fails = () => false;
+
+    const db = openDatabase(store);
+    const months = ["2027-01", "2027-03"].map((month) =>
+      loadEntries(db, "p1", periodOf(month, "end")),
+    );
+    const found = (await Promise.all(months)).flat();
+    expect(found).toEqual([allowed > 0 ? moved : before]);
+    expect((await afterRestart(store)).entries).toEqual(found);
+    await removeEntry(db, found[0]);
+    expect((await afterRestart(store)).entries).toEqual([]);
+  }
 });
 
 test("entries stay reachable when the list of people is unreadable", async () => {
