@@ -212,6 +212,7 @@ export const en = {
     overlapsWith: (entry: string): string => `Overlaps the entry on ${entry}`,
     saveAndNext: "Save & next day",
     skipDay: "Skip day",
+    done: "Done",
     deleteTitle: "Delete this entry?",
     doubts: {
       "third-entry": "This day already has two entries. Save another?",
@@ -273,6 +274,8 @@ export const en = {
     chooseTitle: "Import this backup?",
     contents: (people: string, entries: string, rows: string): string =>
       `People: ${people} · Work entries: ${entries} · History rows: ${rows}`,
+    addsLines: (lines: string): string =>
+      `It also holds Tax Totals lines (${lines}), which Merge adds to the open receipt.`,
     chooseHint:
       "Merge adds it to the data on this device. Replace deletes the data on this device first.",
     modes: { merge: "Merge", replace: "Replace" },

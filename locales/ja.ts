@@ -206,6 +206,7 @@ export const ja: Catalogue = {
     overlapsWith: (entry) => `ほかの勤務と時間が重なっています：${entry}`,
     saveAndNext: "保存して翌日へ",
     skipDay: "1日とばす",
+    done: "完了",
     deleteTitle: "この勤務を削除しますか？",
     doubts: {
       "third-entry": "この日はすでに2件あります。保存しますか？",
@@ -267,6 +268,8 @@ export const ja: Catalogue = {
     },
     chooseTitle: "このバックアップを読み込みますか？",
     contents: (people, entries, rows) => `スタッフ${people}人・勤務記録${entries}件・履歴${rows}件`,
+    addsLines: (lines) =>
+      `税率別合計の明細も${lines}件あります。統合すると、いまの明細に加わります。`,
     chooseHint:
       "統合すると、この端末のデータに追加します。置き換えると、この端末のデータは消えます。",
     modes: { merge: "統合する", replace: "置き換える" },

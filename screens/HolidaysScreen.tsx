@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { Button } from "@/components/base/Button";
 import { Caption } from "@/components/base/Caption";
@@ -9,8 +9,9 @@ import { ListCard } from "@/components/base/ListCard";
 import { toast } from "@/components/base/Toast";
 import { DateField } from "@/components/dates/DateField";
 import { fullDayText } from "@/components/dates/dateText";
-import { bindField, type BoundForm } from "@/components/form/bindField";
+import { bindField } from "@/components/form/bindField";
 import { ReadField } from "@/components/form/ReadField";
+import { useForm } from "@/components/form/useForm";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
@@ -40,22 +41,14 @@ function HolidayCard({ holiday }: { holiday: Holiday }): ReactElement {
 export function HolidaysScreen(): ReactElement {
   const t = useText();
   const holidays = useHolidays((state) => state.holidays);
-  const [texts, setTexts] = useState(BLANK);
-  const [submitted, setSubmitted] = useState(false);
-  const { value, problems } = readHoliday(texts);
-  const form: BoundForm<keyof Holiday> = {
-    texts,
-    problems,
-    submitted,
-    onChange: (name, text) => setTexts((held) => ({ ...held, [name]: text })),
-  };
-  useLeaveGuard(texts.date !== "" || texts.label !== "");
+  const form = useForm(BLANK, readHoliday);
+  useLeaveGuard(form.texts.date !== "" || form.texts.label !== "");
   useEffect(() => void refreshHolidays(), []);
 
   const add = async (): Promise<void> => {
-    setSubmitted(!value);
+    const value = form.submit();
     if (!value) return;
-    setTexts(BLANK);
+    form.change(BLANK);
     if (await storeHoliday(value)) toast({ text: t.common.savedNamed(fullDayText(value.date, t)) });
   };
   return (

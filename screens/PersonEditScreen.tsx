@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { shallow } from "zustand/shallow";
 
 import { Button } from "@/components/base/Button";
@@ -8,19 +8,14 @@ import { ControlRow } from "@/components/base/Rows";
 import { Segmented } from "@/components/base/Segmented";
 import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
-import { bindField, type BoundForm } from "@/components/form/bindField";
+import { bindField } from "@/components/form/bindField";
 import { DeleteAction } from "@/components/form/DeleteAction";
 import { NumberField, ReadField } from "@/components/form/ReadField";
+import { useForm } from "@/components/form/useForm";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
-import {
-  CLOSING_DAYS,
-  type PersonField,
-  personForm,
-  readPerson,
-  WAGE_FIELDS,
-} from "@/rules/work/person";
+import { CLOSING_DAYS, personForm, readPerson, WAGE_FIELDS } from "@/rules/work/person";
 import { allow, useLocked } from "@/state/access";
 import { deletePerson, entryCountOf, storePerson } from "@/state/people";
 
@@ -31,21 +26,12 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
   const t = useText();
   const once = useSingleTap();
   const locked = useLocked("change-work");
-  const [texts, setTexts] = useState(() => personForm(person));
-  const [submitted, setSubmitted] = useState(false);
-  const { value, problems } = readPerson(texts);
-  const leave = useLeaveGuard(!shallow(texts, personForm(person)));
-  const form: BoundForm<Exclude<PersonField, "closingDay">> = {
-    texts,
-    problems,
-    submitted,
-    readOnly: locked,
-    onChange: (name, text) => setTexts({ ...texts, [name]: text }),
-  };
+  const form = { ...useForm(personForm(person), readPerson), readOnly: locked };
+  const leave = useLeaveGuard(!shallow(form.texts, personForm(person)));
 
   const save = async (): Promise<void> => {
-    setSubmitted(true);
-    if (!allow("change-work") || !value) return;
+    const value = allow("change-work") ? form.submit() : null;
+    if (!value) return;
     if (await storePerson(value, person)) toast({ text: t.common.saved });
     leave();
   };
@@ -72,9 +58,9 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
             <Segmented
               label={t.people.closingDay}
               options={CLOSING_DAYS}
-              value={texts.closingDay}
+              value={form.texts.closingDay}
               nameOf={t.people.closing}
-              onChange={(closingDay) => allow("change-work") && setTexts({ ...texts, closingDay })}
+              onChange={(closingDay) => allow("change-work") && form.change({ closingDay })}
             />
           </ControlRow>
         </Group>

@@ -1,10 +1,12 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/base/Button";
 import { Form } from "@/components/base/Form";
 import { Group } from "@/components/base/Group";
-import { Notice } from "@/components/base/Notice";
+import { type Message, Notice } from "@/components/base/Notice";
+import { TextAction } from "@/components/base/TextAction";
+import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { DateField } from "@/components/dates/DateField";
 import { bindField } from "@/components/form/bindField";
@@ -13,15 +15,15 @@ import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
 import { ShiftFields } from "@/components/time/ShiftFields";
 import { entryText } from "@/components/work/entryText";
-import { useEntryForm } from "@/components/work/useEntryForm";
+import { type SavedShift, useEntryForm } from "@/components/work/useEntryForm";
 import { useText } from "@/locales/TextProvider";
-import type { DatedShift } from "@/rules/work/entry";
+
 import { useLocked } from "@/state/access";
 import { deleteEntry } from "@/state/entries";
 
 import type { ScreenProps } from "./routes";
 
-export function WorkEntryScreen({ route }: ScreenProps<"WorkEntry">): ReactElement {
+export function WorkEntryScreen({ route, navigation }: ScreenProps<"WorkEntry">): ReactElement {
   const { person, start } = route.params;
   const t = useText();
   const once = useSingleTap();
@@ -30,10 +32,27 @@ export function WorkEntryScreen({ route }: ScreenProps<"WorkEntry">): ReactEleme
   const leave = useLeaveGuard(editor.isDirty);
   const form = { ...editor.form, readOnly: locked };
 
-  const saveThen = (next: (shift: DatedShift) => void): Promise<void> =>
+  const [lastSaved, setLastSaved] = useState<Message | null>(null);
+
+  const saveThen = (next: (saved: SavedShift, message: Message | null) => unknown): Promise<void> =>
     once(async () => {
-      const shift = await editor.save();
-      if (shift) next(shift);
+      const saved = await editor.save();
+      if (saved)
+        await next(
+          saved,
+          saved.stored ? { text: t.common.savedNamed(entryText(saved.shift, t)) } : null,
+        );
+    });
+  const saveAndLeave = (): Promise<void> =>
+    saveThen((_saved, message) => {
+      if (message) toast(message);
+      leave();
+    });
+  // Said below the form, since a toast would cover the date just as it moves on.
+  const saveAndContinue = (): Promise<void> =>
+    saveThen(({ shift }, message) => {
+      setLastSaved(message);
+      return editor.continueAfter(shift);
     });
   const deleteAction = editing && (
     <DeleteAction
@@ -48,7 +67,15 @@ export function WorkEntryScreen({ route }: ScreenProps<"WorkEntry">): ReactEleme
   );
 
   return (
-    <Page title={t.entries.title} action={deleteAction}>
+    <Page
+      title={t.entries.title}
+      action={
+        <>
+          {deleteAction}
+          {lastSaved && <TextAction label={t.entries.done} onPress={navigation.goBack} />}
+        </>
+      }
+    >
       {clash && (
         <View className="px-4 pb-2">
           <Notice danger text={t.entries.overlapsWith(entryText(clash, t))} />
@@ -60,26 +87,20 @@ export function WorkEntryScreen({ route }: ScreenProps<"WorkEntry">): ReactEleme
             {!editing && (
               <Button grow look="plain" label={t.entries.skipDay} onPress={editor.skipDay} />
             )}
-            <Button
-              grow
-              look="soft"
-              label={t.common.save}
-              locked={locked}
-              onPress={() => saveThen(() => leave())}
-            />
-            <Button
-              grow
-              label={t.entries.saveAndNext}
-              locked={locked}
-              onPress={() => saveThen(editor.continueAfter)}
-            />
+            <Button grow look="soft" label={t.common.save} locked={locked} onPress={saveAndLeave} />
+            <Button grow label={t.entries.saveAndNext} locked={locked} onPress={saveAndContinue} />
           </>
         }
       >
-        <Group title={person.name} caption={t.time.hint}>
+        <Group title={person.name} caption={lastSaved ? undefined : t.time.hint}>
           <DateField {...bindField(form, "date")} />
           <ShiftFields form={form} />
         </Group>
+        {lastSaved && (
+          <View testID="entry-saved">
+            <Notice {...lastSaved} />
+          </View>
+        )}
       </Form>
     </Page>
   );

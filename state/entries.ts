@@ -4,6 +4,7 @@ import {
   type Doubt,
   doubtsAbout,
   entryFields,
+  inTimeOrder,
   overlaps,
   type WorkEntry,
 } from "@/rules/work/entry";
@@ -50,4 +51,8 @@ export function storeEntry(
 
 export function deleteEntry(person: Person, entry: WorkEntry): Promise<boolean> {
   return showing(removeEntry(db, entry), () => showPeriod(person));
+}
+
+export async function firstEntryOn(person: Person, date: string): Promise<WorkEntry | undefined> {
+  return inTimeOrder(await loadEntries(db, person.id, { from: date, to: date }))[0];
 }

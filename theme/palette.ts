@@ -11,6 +11,7 @@ const light = {
   soft: "#d1fae5",
   danger: "#b91c1c",
   "danger-soft": "#fee2e2",
+  selection: "#04785740",
   pressed: "#1f293733",
   scrim: "#00000073",
 };
@@ -31,6 +32,7 @@ const dark: Palette = {
   soft: "#0b2e24",
   danger: "#f87171",
   "danger-soft": "#3b1212",
+  selection: "#10b98140",
   pressed: "#f9fafb40",
   scrim: "#000000a6",
 };

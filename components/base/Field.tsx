@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from "react";
-import { Text, TextInput, type TextInputProps, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { Platform, Text, TextInput, type TextInputProps, View } from "react-native";
 
 import { TABULAR } from "@/theme/sizing";
 import { usePalette } from "@/theme/usePalette";
@@ -14,7 +14,15 @@ export interface FieldProps extends TextInputProps {
   error?: string;
   /** A button at the right edge. */
   trailing?: ReactNode;
+  /** Each rise of this count brings the focus, and so the view, to the field. */
+  focusRequests?: number;
 }
+
+/**
+ * Android paints the selection colour as given, over the text. Its `selectTextOnFocus` also selects
+ * all at the next layout, so that a field moved by typing would lose the digits typed so far.
+ */
+const IS_ANDROID = Platform.OS === "android";
 
 /** A row of a form: its label, its text and, beside them, what is wrong. */
 export function Field({
@@ -23,16 +31,22 @@ export function Field({
   badge,
   error,
   trailing,
+  focusRequests,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...input
 }: FieldProps): ReactElement {
   const palette = usePalette();
+  const ref = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  useEffect(() => {
+    if (focusRequests) ref.current?.focus();
+  }, [focusRequests]);
   const tone = error ? "text-danger" : focused ? "text-accent" : "text-muted";
   return (
-    <View className={`border-l-4 pl-3 pt-2 ${focused ? "border-accent" : "border-card"}`}>
-      <View className="min-h-5 flex-row flex-wrap items-center gap-x-2 pr-4">
+    <View className={`border-l-4 pl-3 pt-1.5 ${focused ? "border-accent" : "border-card"}`}>
+      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 pr-4">
         <Text aria-hidden className={`text-[13px] font-medium ${tone}`}>
           {label}
         </Text>
@@ -40,16 +54,22 @@ export function Field({
       </View>
       <View className={`flex-row items-center gap-2 ${trailing ? "pr-1" : "pr-4"}`}>
         <TextInput
+          ref={ref}
           aria-label={label}
           accessibilityHint={error}
           autoCorrect={false}
           autoComplete="off"
           placeholderTextColor={palette.muted}
-          selectionColor={palette.accent}
+          selectionColor={IS_ANDROID ? palette.selection : palette.accent}
+          cursorColor={palette.accent}
+          selectionHandleColor={palette.accent}
+          selectTextOnFocus={selectTextOnFocus && !IS_ANDROID}
           style={TABULAR}
           className={`min-h-11 min-w-0 flex-1 px-0 py-2 text-[18px] web:outline-none ${badge ? "font-bold text-accent" : "text-ink"}`}
           onFocus={(event) => {
             setFocused(true);
+            if (selectTextOnFocus && IS_ANDROID)
+              ref.current?.setSelection(0, input.value?.length ?? 0);
             onFocus?.(event);
           }}
           onBlur={(event) => {

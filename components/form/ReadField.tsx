@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { Platform } from "react-native";
 
 import { Field, type FieldProps } from "@/components/base/Field";
 import { useText } from "@/locales/TextProvider";
+import { afterEditOfGrouped } from "@/rules/input/number";
 import type { Problem } from "@/rules/input/reading";
 
 export interface ReadFieldProps extends FieldProps {
@@ -23,6 +24,13 @@ export function ReadField({ problem, submitted, error, ...field }: ReadFieldProp
 /** iOS has a minus sign only on its punctuation keyboard. */
 export const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
-export function NumberField(props: ReadFieldProps): ReactElement {
-  return <ReadField keyboardType="decimal-pad" selectTextOnFocus {...props} />;
+export function NumberField({ onChangeText, ...field }: ReadFieldProps): ReactElement {
+  const typed = useRef<string | null>(null);
+  const change = (text: string): void => {
+    typed.current = field.value === typed.current ? text : afterEditOfGrouped(field.value, text);
+    onChangeText(typed.current);
+  };
+  return (
+    <ReadField keyboardType="decimal-pad" selectTextOnFocus onChangeText={change} {...field} />
+  );
 }

@@ -3,14 +3,18 @@ import type { Problem, Problems } from "@/rules/input/reading";
 export interface BoundForm<Name extends string> {
   texts: Record<Name, string>;
   problems: Problems<Name>;
-  submitted?: boolean;
+  /** How often saving has been refused since the last edit. */
+  refusals?: number;
   readOnly?: boolean;
   onChange: (name: Name, text: string) => void;
 }
 
-interface FieldBinding extends Pick<BoundForm<string>, "submitted" | "readOnly"> {
+interface FieldBinding {
   value: string;
   problem: Problem | undefined;
+  submitted: boolean;
+  focusRequests: number;
+  readOnly: boolean | undefined;
   onChangeText: (text: string) => void;
 }
 
@@ -19,11 +23,12 @@ export function bindField<Name extends string>(
   form: BoundForm<Name>,
   name: NoInfer<Name>,
 ): FieldBinding {
-  const { texts, problems, submitted, readOnly, onChange } = form;
+  const { texts, problems, refusals = 0, readOnly, onChange } = form;
   return {
     value: texts[name],
     problem: problems[name],
-    submitted,
+    submitted: refusals > 0,
+    focusRequests: Object.keys(problems)[0] === name ? refusals : 0,
     readOnly,
     onChangeText: (text) => onChange(name, text),
   };

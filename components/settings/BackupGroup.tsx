@@ -17,7 +17,12 @@ import { backupMessage } from "./backupMessage";
 export function BackupGroup(): ReactElement {
   const t = useText();
   const { busy, working, outcome } = useBackup();
-  const chooseMode = ({ persons, entries, history }: UserData): Promise<ImportMode | null> =>
+  const chooseMode = ({
+    persons,
+    entries,
+    history,
+    taxLines,
+  }: UserData): Promise<ImportMode | null> =>
     ask<ImportMode>({
       title: t.backup.chooseTitle,
       lines: [
@@ -27,6 +32,7 @@ export function BackupGroup(): ReactElement {
           formatNumber(history.length),
         ),
         t.backup.chooseHint,
+        ...(taxLines.length > 0 ? [t.backup.addsLines(formatNumber(taxLines.length))] : []),
       ],
       choices: [
         { value: "merge", label: t.backup.modes.merge, look: "primary" },

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Text, View } from "react-native";
+import { type ReactElement, useEffect, useRef } from "react";
+import { type FlatList, Text, View } from "react-native";
 
 import { SectionTitle } from "@/components/base/Caption";
 import { CardList } from "@/components/base/CardList";
@@ -15,6 +15,14 @@ import { TotalsTable } from "./TotalsTable";
 export function Receipt({ lines }: { lines: readonly TaxLine[] }): ReactElement {
   const t = useText();
   const rounding = useSettings((settings) => settings.rounding);
+  const scroller = useRef<FlatList<number>>(null);
+  const count = useRef(lines.length);
+  useEffect(() => {
+    // A new line and the totals that it changes are at the top.
+    if (lines.length > count.current)
+      scroller.current?.scrollToOffset({ offset: 0, animated: false });
+    count.current = lines.length;
+  }, [lines.length]);
   const lists = TAX_RATES.map((rate) => ({ rate, lines: linesAt(lines, rate) }));
   const depths = Array.from(
     { length: Math.max(...lists.map((list) => list.lines.length)) },
@@ -22,6 +30,7 @@ export function Receipt({ lines }: { lines: readonly TaxLine[] }): ReactElement 
   );
   return (
     <CardList
+      ref={scroller}
       tabIndex={0}
       data={depths}
       keyExtractor={String}

@@ -1,8 +1,10 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { confirm } from "@/components/base/ask";
-import { toast } from "@/components/base/Toast";
 import type { BoundForm } from "@/components/form/bindField";
+import { useForm } from "@/components/form/useForm";
 import { useText } from "@/locales/TextProvider";
 import { readDate } from "@/rules/input/date";
 import { addDays } from "@/rules/time/calendar";
@@ -10,79 +12,76 @@ import {
   blankEntryForm,
   type DatedShift,
   type EntryField,
-  type EntryForm,
   entryForm,
   readEntry,
   type WorkEntry,
 } from "@/rules/work/entry";
 import type { Person } from "@/rules/work/person";
 import { allow } from "@/state/access";
-import { checkShift, storeEntry } from "@/state/entries";
+import { checkShift, firstEntryOn, storeEntry } from "@/state/entries";
 
 import { entryText } from "./entryText";
 
+export interface SavedShift {
+  shift: DatedShift;
+  /** False while it is held only in memory. */
+  stored: boolean;
+}
+
 export interface EntryEditor {
   form: BoundForm<EntryField>;
-  /** The stored entry being corrected. After Save & next day there is none. */
+  /** The stored entry being corrected, if this is not a new one. */
   editing: WorkEntry | undefined;
-  /** The stored entry that the last Save collided with. */
+  /** The stored entry that this very shift collided with. */
   clash: WorkEntry | undefined;
   isDirty: boolean;
-  /** Resolves to the shift that was saved, or to null when it was refused or called off. */
-  save: () => Promise<DatedShift | null>;
-  /** Starts the next day's entry with the same times. */
-  continueAfter: (shift: DatedShift) => void;
+  /** Resolves to null when the entry was refused or called off. */
+  save: () => Promise<SavedShift | null>;
+  /** Moves to the next day with the same times, or after a correction to that day's own entry. */
+  continueAfter: (shift: DatedShift) => Promise<void>;
   skipDay: () => void;
 }
 
 export function useEntryForm(person: Person, start: WorkEntry | string): EntryEditor {
   const t = useText();
   const [editing, setEditing] = useState(typeof start === "string" ? undefined : start);
-  const [clean, setClean] = useState(() =>
+  const [clean, setClean] = useState(
     typeof start === "string" ? blankEntryForm(start) : entryForm(start),
   );
-  const [texts, setTexts] = useState(clean);
-  const [submitted, setSubmitted] = useState(false);
-  const [clash, setClash] = useState<WorkEntry>();
-  const { value, problems } = readEntry(texts);
+  const [refused, setRefused] = useState<{ shift: DatedShift; clash: WorkEntry }>();
+  const form = useForm(clean, readEntry);
+  const { texts } = form;
 
-  const change = (fields: Partial<EntryForm>): void => {
-    setTexts((held) => ({ ...held, ...fields }));
-    setClash(undefined);
-    setSubmitted(false);
-  };
-
-  const save = async (): Promise<DatedShift | null> => {
-    if (!allow("change-work")) return null;
-    setSubmitted(true);
-    if (!value) return null;
-    const check = await checkShift(person, value, editing);
-    setClash(check.clash);
-    if (check.clash) return null;
-    const described = entryText(value, t);
-    for (const doubt of check.doubts) {
-      const question = {
-        title: t.entries.doubts[doubt],
-        lines: [described],
-        action: t.common.save,
-      };
-      if (!(await confirm({ ...question, look: "primary" }))) return null;
+  const save = async (): Promise<SavedShift | null> => {
+    const shift = allow("change-work") ? form.submit() : null;
+    if (!shift) return null;
+    const { clash, doubts } = await checkShift(person, shift, editing);
+    if (clash) {
+      setRefused({ shift, clash });
+      return null;
     }
-    if (await storeEntry(person, value, editing)) toast({ text: t.common.savedNamed(described) });
-    return value;
+    for (const doubt of doubts) {
+      const question = { title: t.entries.doubts[doubt], lines: [entryText(shift, t)] };
+      if (!(await confirm({ ...question, action: t.common.save, look: "primary" }))) return null;
+    }
+    return { shift, stored: await storeEntry(person, shift, editing) };
   };
 
-  const continueAfter = (shift: DatedShift): void => {
-    const next = entryForm({ ...shift, date: addDays(shift.date, 1) });
-    setEditing(undefined);
+  const continueAfter = async (shift: DatedShift): Promise<void> => {
+    const date = addDays(shift.date, 1);
+    const stored = editing && (await firstEntryOn(person, date));
+    const next = entryForm(stored ?? { ...shift, date });
+    // A field that kept the focus would add the next digits to the time that it carried over.
+    Keyboard.dismiss();
+    setEditing(stored);
     setClean(next);
-    change(next);
+    form.change(next);
   };
 
   const skipDay = (): void => {
     const date = readDate(texts.date);
-    if (date.ok) change({ date: addDays(date.value, 1) });
-    else setSubmitted(true);
+    if (date.ok) form.change({ date: addDays(date.value, 1) });
+    else form.submit();
   };
 
   // Moving a new entry's date loses nothing, so only its times count as typed.
@@ -92,11 +91,13 @@ export function useEntryForm(person: Person, start: WorkEntry | string): EntryEd
     "breakMin",
     ...(editing ? ["date" as const] : []),
   ];
+  const isDirty = watched.some((name) => texts[name] !== clean[name]);
+  const isSameShift = refused && shallow(refused.shift, readEntry(texts).value);
   return {
-    form: { texts, problems, submitted, onChange: (name, text) => change({ [name]: text }) },
-    isDirty: watched.some((name) => texts[name] !== clean[name]),
+    form,
     editing,
-    clash,
+    clash: isSameShift ? refused.clash : undefined,
+    isDirty,
     save,
     continueAfter,
     skipDay,

@@ -38,3 +38,15 @@ export function readWholeYen(typed: string): Reading<number> {
     yen.isInteger() ? accept(yen.toNumber()) : refuse("not-whole"),
   );
 }
+
+function lacksOneCharacter(shorter: string, longer: string): boolean {
+  return [...longer].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+}
+
+/** One key pressed inside a number that the app itself grouped. Its commas no longer fit, so they go. */
+export function afterEditOfGrouped(grouped: string, edited: string): string {
+  const isOneKey =
+    Math.abs(grouped.length - edited.length) === 1 &&
+    (lacksOneCharacter(grouped, edited) || lacksOneCharacter(edited, grouped));
+  return isOneKey && grouped.includes(",") ? edited.replace(/,/g, "") : edited;
+}

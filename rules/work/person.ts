@@ -18,9 +18,8 @@ export interface Person extends Stamped {
 
 export const WAGE_FIELDS = ["wageRegular", "wageWeekend", "wageHoliday"] as const;
 
-export type PersonField = keyof Unstamped<Person>;
-export type PersonForm = Record<Exclude<PersonField, "closingDay">, string> &
-  Pick<Person, "closingDay">;
+type PersonField = Exclude<keyof Unstamped<Person>, "closingDay">;
+export type PersonForm = Record<PersonField, string> & Pick<Person, "closingDay">;
 
 export function personForm(person: Person | undefined): PersonForm {
   const yen = (amount: number | null = null): string =>

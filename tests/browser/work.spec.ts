@@ -127,3 +127,33 @@ test("editing a person shows at once, and deleting one names their entries", asy
   await app.confirm("Delete");
   await expect(app.text("Add a person to start")).toBeVisible();
 });
+
+test("Save & next day goes on to correct a stored day, and Done leaves without adding one", async ({
+  app,
+}) => {
+  await openPerson(app, {}, [
+    entry("2027-01-04", "9:00", "17:00"),
+    entry("2027-01-05", "10:00", "15:00"),
+  ]);
+  await app.id("entry-row").first().tap();
+  await app.fill({ Break: "60" });
+  await app.save("Save & next day");
+  await expect(app.field("Clock-in")).toHaveValue("10:00");
+  await app.fill({ Break: "30" });
+  await app.save("Save & next day");
+  await expect(app.id("entry-saved")).toContainText("Saved Tue, Jan 5");
+  await app.tap("Done");
+  await expect(app.id("entry-row")).toContainText(["7:00", "4:30"]);
+  await expect(app.id("entry-row")).toHaveCount(2);
+});
+
+test("a refused Save goes to the field at fault, and the app's own commas hinder no edit", async ({
+  app,
+}) => {
+  await openPerson(app, { wageRegular: 1200 });
+  await app.tap("Edit person");
+  await app.fill({ "Transport per day": "4.5", "Regular wage": "1,20" });
+  await expect(app.field("Regular wage")).toHaveValue("120");
+  await app.save();
+  await expect(app.field("Transport per day")).toBeFocused();
+});

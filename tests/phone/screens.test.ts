@@ -110,3 +110,14 @@ test("a picked backup is imported, and one over the limit is refused unread", as
   await app.tab("WorkRecords");
   expect(app.shows("A/B")).toBe(true);
 });
+
+test("a number field selects its text on focus, on Android without the prop that drops digits", async () => {
+  const app = await launch();
+  await app.menu("Margin");
+  await app.fill({ Cost: "1000" });
+  const setSelection = (app.native.TextInput.prototype.setSelection = jest.fn());
+  const cost = app.screen.getByLabelText("Cost");
+  await app.fire(cost, "focus");
+  const expected = { ios: [true, []], android: [false, [[0, 4]]] }[app.native.Platform.OS];
+  expect([cost.props.selectTextOnFocus, setSelection.mock.calls]).toEqual(expected);
+});

@@ -97,8 +97,7 @@ export async function launch({
   scheme = "light",
 } = {}) {
   quit();
-  jest.resetModules();
-  delete globalThis.__css_interop;
+
   const storage = {
     getItem: store.get,
     setItem: store.set,
@@ -113,6 +112,10 @@ export async function launch({
     getColorScheme: () => scheme,
     addChangeListener: () => ({ remove() {} }),
   }));
+
+  // After the mocks, because resetting touches Expo's lazy globals, which load modules again.
+  delete globalThis.__css_interop;
+  jest.resetModules();
 
   const native = jest.requireActual("react-native");
   const size = { width: 390, height: 844, scale: 3, fontScale: 1, ...window };
