@@ -38,7 +38,7 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: true } },
     rules: { "import/no-restricted-paths": ["error", { zones }] },
   },
-  { files: ["*.js", "plugins/**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["*.js", "{plugins,scripts}/*.js"], languageOptions: { globals: globals.node } },
   {
     files: ["**/*.ts", "**/*.tsx"],
     rules: {

@@ -1,5 +1,5 @@
 import { evaluate, type Fault, isFault } from "./calculator/evaluate";
-import { num, readTaxStep, type Token } from "./calculator/tokens";
+import { isOperator, num, readTaxStep, type Token } from "./calculator/tokens";
 import { readNumber } from "./input/number";
 import { accept, andThen, type Problem, type Reading } from "./input/reading";
 import { readSignedTime } from "./input/time";
@@ -33,14 +33,20 @@ export interface Operand {
   /** Its place among the tokens. */
   index: number;
   value: string;
-  /** The operations between it and the next number. */
+  /** The operator in front of it. */
+  leading: Token[];
+  /** The `%` and tax steps after it. */
   following: Token[];
 }
 
 export function operandsOf(tokens: readonly Token[]): Operand[] {
   const operands: Operand[] = [];
+  let leading: Token[] = [];
   tokens.forEach((token, index) => {
-    if (token.type === "num") operands.push({ index, value: token.value, following: [] });
+    if (token.type === "num") {
+      operands.push({ index, value: token.value, leading, following: [] });
+      leading = [];
+    } else if (isOperator(token.value)) leading.push(token);
     else operands.at(-1)?.following.push(token);
   });
   return operands;

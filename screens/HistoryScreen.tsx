@@ -33,7 +33,7 @@ export function HistoryScreen(): ReactElement {
           data={list.items}
           onEndReached={showOlderHistory}
           ListEmptyComponent={
-            <EmptyState icon="rotate-ccw" title={t.history.empty} hint={t.history.emptyHint} />
+            <EmptyState icon="history" title={t.history.empty} hint={t.history.emptyHint} />
           }
           renderItem={({ item, index }) => {
             const [date, above] = [localDate(item.createdAt), list.items[index - 1]];

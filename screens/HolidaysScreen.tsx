@@ -32,7 +32,7 @@ function HolidayCard({ holiday }: { holiday: Holiday }): ReactElement {
       title={day}
       detail={holiday.label}
       trailing={
-        <IconButton icon="x" color="muted" label={t.common.deleteNamed(day)} onPress={remove} />
+        <IconButton icon="close" color="muted" label={t.common.deleteNamed(day)} onPress={remove} />
       }
     />
   );

@@ -27,7 +27,7 @@ export function PeopleScreen(): ReactElement {
       <CardList
         data={people}
         ListEmptyComponent={
-          people && <EmptyState icon="users" title={t.people.empty} hint={t.people.emptyHint} />
+          people && <EmptyState icon="people" title={t.people.empty} hint={t.people.emptyHint} />
         }
         renderItem={({ item: { id, name, closingDay, wageRegular } }) => (
           <ListCard

@@ -35,7 +35,7 @@ export function PersonDetailScreen({
       title={person.name}
       action={
         <IconButton
-          icon="edit-2"
+          icon="edit"
           label={t.people.editTitle}
           locked={locked}
           onPress={() => navigation.navigate("PersonEdit", { person })}
@@ -47,7 +47,7 @@ export function PersonDetailScreen({
         data={hours.rows}
         keyExtractor={(row) => row.entry.id}
         ListEmptyComponent={
-          <EmptyState icon="clock" title={t.entries.empty} hint={t.entries.emptyHint} />
+          <EmptyState icon="schedule" title={t.entries.empty} hint={t.entries.emptyHint} />
         }
         renderItem={({ item }) => (
           <EntryCard

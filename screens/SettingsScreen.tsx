@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactElement {
         <TaxGroup />
         <Group title={t.screens.WorkRecords}>
           <ActionRow
-            icon="calendar"
+            icon="calendar-month"
             label={t.holidays.title}
             onPress={() => navigator.navigate("Holidays")}
           />

@@ -17,7 +17,7 @@ export function EmptyState({
       <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-soft">
         <Icon name={icon} color="accent" size={28} />
       </View>
-      <Text className="text-center text-lg font-semibold text-ink">{title}</Text>
+      <Text className="text-center text-base font-semibold text-ink">{title}</Text>
       <Text className="text-center text-sm text-muted">{hint}</Text>
     </View>
   );

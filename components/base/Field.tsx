@@ -8,6 +8,7 @@ import { Chip } from "./Chip";
 
 export interface FieldProps extends TextInputProps {
   label: string;
+  prefix?: string;
   /** A unit or a note after the text. */
   suffix?: string;
   badge?: string;
@@ -27,6 +28,7 @@ const IS_ANDROID = Platform.OS === "android";
 /** A row of a form: its label, its text and, beside them, what is wrong. */
 export function Field({
   label,
+  prefix,
   suffix,
   badge,
   error,
@@ -53,6 +55,7 @@ export function Field({
         {badge ? <Chip text={badge} /> : null}
       </View>
       <View className={`flex-row items-center gap-2 ${trailing ? "pr-1" : "pr-4"}`}>
+        {prefix ? <Text className="text-xl font-semibold text-accent">{prefix}</Text> : null}
         <TextInput
           ref={ref}
           aria-label={label}

@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 export function LockMark(): ReactElement {
   return (
     <View testID="lock-mark" className="absolute right-0.5 top-0.5">
-      <Icon name="lock" size={12} color="muted" />
+      <Icon name="lock" size={11} color="muted" />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function Notice({
   return (
     <View className={`flex-row gap-2 rounded-xl p-3 ${danger ? "bg-danger-soft" : "bg-soft"}`}>
       <Icon
-        name={danger ? "alert-circle" : "info"}
+        name={danger ? "error-outline" : "info-outline"}
         color={danger ? "danger" : "accent"}
         size={20}
       />

@@ -45,7 +45,7 @@ function UnitButton({
       <Text maxFontSizeMultiplier={1.5} className="text-base font-semibold text-accent">
         {nameOf(unit)}
       </Text>
-      <Icon name="chevron-down" color="accent" />
+      <Icon name="arrow-drop-down" color="accent" />
     </Pressable>
   );
 }

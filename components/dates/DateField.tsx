@@ -33,7 +33,12 @@ export function DateField({ problem, ...field }: Omit<ReadFieldProps, "label">):
       problem={settled || field.submitted ? problem : undefined}
       trailing={
         field.readOnly ? null : (
-          <IconButton icon="calendar" color="accent" label={t.dates.pickDate} onPress={pick} />
+          <IconButton
+            icon="calendar-month"
+            color="accent"
+            label={t.dates.pickDate}
+            onPress={pick}
+          />
         )
       }
       {...field}

@@ -63,7 +63,7 @@ export function MonthPicker({
             <Text maxFontSizeMultiplier={1.5} className="text-base font-bold text-ink">
               {monthText(month, t)}
             </Text>
-            <Icon name="chevron-down" size={20} />
+            <Icon name="arrow-drop-down" size={20} />
           </View>
           <Text maxFontSizeMultiplier={1.5} className="text-center text-[13px] text-muted">
             {rangeText(dates, t)}

@@ -27,7 +27,7 @@ export function DeleteAction({ feature, title, describe, onDelete }: Props): Rea
   };
   return (
     <IconButton
-      icon="trash-2"
+      icon="delete-outline"
       color="danger"
       label={t.common.delete}
       locked={locked}

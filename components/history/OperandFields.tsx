@@ -23,7 +23,7 @@ interface Props {
   onEdit: (index: number, text: string) => void;
 }
 
-/** A field for each number of a formula, followed by the operations that come after it. */
+/** A field for each number of a formula, between its operator and the steps that follow it. */
 export function OperandFields({ item, edits, problems, readOnly, onEdit }: Props): ReactElement {
   const t = useText();
   const [count, setCount] = useState(FIELDS_AT_A_TIME);
@@ -32,12 +32,13 @@ export function OperandFields({ item, edits, problems, readOnly, onEdit }: Props
   return (
     <>
       <Group title={t.history.formula}>
-        {operands.slice(0, count).map(({ index, value, following }, position) => (
+        {operands.slice(0, count).map(({ index, value, leading, following }, position) => (
           <OperandField
             key={index}
             label={t.history.operand(position + 1)}
             keyboardType={SIGNED_KEYBOARD}
             value={edits[index] ?? operandText(value)}
+            prefix={formulaText(leading, t.calculator.taxWords)}
             suffix={formulaText(following, t.calculator.taxWords)}
             problem={problems[index]}
             submitted={edits[index] === ""}

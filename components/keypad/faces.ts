@@ -44,7 +44,7 @@ export function faceOf(key: CalculatorKey | "sign", t: Catalogue): KeyFace {
     case "c":
       return { label: key.toUpperCase(), spoken, look: "clear" };
     case "backspace":
-      return { label: spoken, spoken, look: "clear", icon: "delete" };
+      return { label: spoken, spoken, look: "clear", icon: "backspace" };
     default:
       return { label: LABELS[key], spoken, look: "function" };
   }

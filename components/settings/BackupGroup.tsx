@@ -47,9 +47,14 @@ export function BackupGroup(): ReactElement {
           <Notice {...backupMessage(outcome, t)} />
         </View>
       )}
-      <ActionRow icon="upload" label={t.backup.export} disabled={busy} onPress={exportEverything} />
       <ActionRow
-        icon="download"
+        icon="file-upload"
+        label={t.backup.export}
+        disabled={busy}
+        onPress={exportEverything}
+      />
+      <ActionRow
+        icon="file-download"
         label={t.backup.import}
         disabled={busy}
         onPress={() => importFromFile(chooseMode)}

@@ -85,7 +85,7 @@ export function BottomBar({ current, onOpen }: Props): ReactElement {
           className="w-14 items-center justify-center active:opacity-60"
         >
           <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
-            <Icon name="grid" color="on-accent" />
+            <Icon name="apps" color="on-accent" />
           </View>
         </Pressable>
         {half(TABS.slice(2))}

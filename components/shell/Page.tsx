@@ -37,7 +37,7 @@ export function Page({ title, isTab, action, hasKeypad, children }: Props): Reac
             className={`flex-row items-center pr-2 ${isTab ? "min-h-14 pl-4" : "min-h-12 pl-1"}`}
           >
             {!isTab && (
-              <IconButton icon="arrow-left" label={t.common.back} onPress={navigation.goBack} />
+              <IconButton icon="arrow-back" label={t.common.back} onPress={navigation.goBack} />
             )}
             <Text
               role="heading"

@@ -4,13 +4,13 @@ import type { Catalogue } from "@/locales/en";
 export type Destination = keyof Catalogue["screens"];
 
 export const ICONS: Record<Destination, IconName> = {
-  Calculator: "divide-square",
-  TaxTotals: "file-text",
-  Margin: "tag",
-  TimeMode: "clock",
-  Conversion: "repeat",
-  WorkRecords: "users",
-  History: "rotate-ccw",
+  Calculator: "calculate",
+  TaxTotals: "receipt-long",
+  Margin: "sell",
+  TimeMode: "schedule",
+  Conversion: "straighten",
+  WorkRecords: "people",
+  History: "history",
   Settings: "settings",
 };
 

@@ -43,7 +43,7 @@ export const LineCard = memo(function LineCard({
         >{`#${position} ${lineMark(line, t)}`}</Text>
       </View>
       <IconButton
-        icon="x"
+        icon="close"
         size={18}
         color="muted"
         label={t.common.deleteNamed(name)}

@@ -116,8 +116,11 @@ export async function tour(app, stop) {
   await app.tap(t.dates.pickDate);
   await stop("calendar");
   await closeSheet();
-  await app.back();
-  await app.confirm(t.common.discard);
+  await app.fill({ [t.time.clockOut]: "1800" });
+  await app.save(t.entries.saveAndNext);
+  await app.id("entry-saved").waitFor();
+  await stop("work-entry-saved");
+  await app.tap(t.entries.done);
   await app.back();
 
   await app.tab("Settings");
