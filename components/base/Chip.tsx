@@ -5,6 +5,13 @@ import { useRoom } from "@/theme/sizing";
 
 import { FitText } from "./FitText";
 
+/** The width that a chip adds to its text. */
+export const CHIP_PADDING = 12;
+
+export function chipLook(danger: boolean = false): string {
+  return `overflow-hidden rounded-md px-1.5 py-px font-bold ${danger ? "bg-danger-soft text-danger" : "bg-soft text-accent"}`;
+}
+
 interface Props {
   text: string;
   /** What a screen reader says instead of the text. */
@@ -12,23 +19,16 @@ interface Props {
   danger?: boolean;
   /** The most room that it may take. */
   width?: number;
-  testID?: string;
 }
 
-export function Chip({ text, spoken, danger, width = 160, testID }: Props): ReactElement {
+export function Chip({ text, spoken, danger, width = 160 }: Props): ReactElement {
   const { textScale } = useRoom();
   return (
-    <View
-      accessible
-      role="note"
-      aria-label={spoken ?? text}
-      className={`rounded-md px-1.5 py-px ${danger ? "bg-danger-soft" : "bg-soft"}`}
-    >
+    <View accessible role="note" aria-label={spoken ?? text}>
       <FitText
-        testID={testID}
-        width={width - 12}
+        width={width - CHIP_PADDING}
         size={13 * Math.min(textScale, 1.15)}
-        className={`font-bold ${danger ? "text-danger" : "text-accent"}`}
+        className={chipLook(danger)}
       >
         {text}
       </FitText>

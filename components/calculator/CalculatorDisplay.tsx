@@ -47,13 +47,7 @@ function Footer(): ReactElement {
   const reading = useCalculator((state) =>
     state.remark ? "" : myriadReading(shownNumber(state) ?? ""),
   );
-  return (
-    <DisplayFooter
-      testID="display-reading"
-      status={text ? { text, danger } : null}
-      reading={reading}
-    />
-  );
+  return <DisplayFooter testID="display-reading" status={text} danger={danger} reading={reading} />;
 }
 
 export function CalculatorDisplay(): ReactElement {

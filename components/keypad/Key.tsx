@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { View } from "react-native";
 
 import { FitText } from "@/components/base/FitText";
@@ -22,6 +22,7 @@ const LOOKS: Record<KeyLook, { box: string; text: string; size: number }> = {
 };
 
 interface Props<Name> {
+  ref: Ref<View>;
   cell: Cell<Name>;
   face: KeyFace;
   locked: boolean;
@@ -31,6 +32,7 @@ interface Props<Name> {
 }
 
 export function Key<Name extends string>({
+  ref,
   cell,
   face,
   locked,
@@ -44,6 +46,7 @@ export function Key<Name extends string>({
   const size = fitFontSize(face.sizedAs ?? "", width, tallest);
   return (
     <View
+      ref={ref}
       testID={`key-${cell.key}`}
       role="button"
       aria-label={locked ? t.common.locked(face.spoken) : face.spoken}

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { createStore, type StoreApi, useStore } from "zustand";
 
 import { tick } from "@/device/haptics";
 import type { Catalogue } from "@/locales/en";
@@ -10,24 +9,13 @@ import { useAccess } from "@/state/access";
 import { MIN_TARGET, useRoom } from "@/theme/sizing";
 
 import type { KeyFace } from "./faces";
-import { type Cell, cellAt, cellsOf, type Grid, placeOf, weightsOf } from "./grid";
+import { type Cell, cellAt, cellsOf, type Grid, weightsOf } from "./grid";
 import { Key } from "./Key";
+import { setOpacity } from "./setOpacity";
 import { type Release, usePad } from "./TouchSurface";
 
-type Held = StoreApi<readonly Cell<string>[]>;
-
-/** The shade on the keys under a finger. It is all that a press redraws of the keypad. */
-function HeldKeys({ held }: { held: Held }): ReactElement[] {
-  return useStore(held).map((cell, index) => (
-    <View
-      key={index}
-      testID="key-shade"
-      pointerEvents="none"
-      style={placeOf(cell)}
-      className="absolute bg-pressed"
-    />
-  ));
-}
+/** A held key lets the keypad's darker ground show through. */
+const HELD_OPACITY = 0.6;
 
 interface Props<Name> {
   grid: Grid<Name>;
@@ -47,7 +35,7 @@ export function Keypad<Name extends string>({
   const t = useText();
   const room = useRoom();
   const expired = useAccess(({ access }) => access.kind === "expired");
-  const [held] = useState<Held>(() => createStore(() => []));
+  const [views] = useState(() => new Map<Name, View | null>());
   const cells = cellsOf(grid);
   const weights = weightsOf(grid);
   const minHeight =
@@ -56,11 +44,11 @@ export function Keypad<Name extends string>({
   const pad = { ...room, height: Math.max(minHeight, Math.round(room.height * share)) };
 
   const press = (cell: Cell<Name>): Release => {
-    const shade = { ...cell };
+    const view = views.get(cell.key);
     onKey(cell.key);
     tick();
-    held.setState((shades) => [...shades, shade], true);
-    return () => held.setState((shades) => shades.filter((other) => other !== shade), true);
+    if (view) setOpacity(view, HELD_OPACITY);
+    return () => view && setOpacity(view, 1);
   };
   const ref = usePad((x, y) => {
     const cell = cellAt(cells, x, y);
@@ -73,11 +61,12 @@ export function Keypad<Name extends string>({
       testID="keypad"
       collapsable={false}
       style={{ height: pad.height, minHeight }}
-      className="shrink web:touch-none web:select-none web:[contain:strict]"
+      className="shrink bg-muted web:touch-none web:select-none web:[contain:strict]"
     >
       {cells.map((cell) => (
         <Key
           key={cell.key}
+          ref={(view) => void views.set(cell.key, view)}
           cell={cell}
           face={faceOf(cell.key, t)}
           locked={expired && isPaid(cell.key)}
@@ -85,7 +74,6 @@ export function Keypad<Name extends string>({
           onPress={press}
         />
       ))}
-      <HeldKeys held={held} />
     </View>
   );
 }

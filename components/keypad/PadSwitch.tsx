@@ -32,8 +32,9 @@ export function PadSwitch<T extends string | number>({
     tick();
     return () => undefined;
   };
+  const cells = cellsOf({ rows: [options] });
   const ref = usePad((x, y) => {
-    const cell = cellAt(cellsOf({ rows: [options] }), x, y);
+    const cell = cellAt(cells, x, y);
     return cell ? choose(cell.key) : null;
   });
   return (

@@ -36,7 +36,8 @@ function TimeFooter(): ReactElement {
   return (
     <DisplayFooter
       testID="time-hours"
-      status={cause ? { text: cause, danger: true } : null}
+      danger
+      status={cause ?? ""}
       reading={hours && !cause ? t.common.hours(hours) : ""}
     />
   );

@@ -37,9 +37,9 @@ test("a key acts as the finger lands, and is shaded while held", async ({ app })
   const fingers = await hand(app);
   await fingers.land({ 0: "key-7" });
   await expect(app.id("display-value")).toHaveText("7");
-  expect(await app.id("key-shade").boundingBox()).toEqual(await app.id("key-7").boundingBox());
+  await expect(app.id("key-7")).toHaveCSS("opacity", "0.6");
   await fingers.lift(0);
-  await expect(app.id("key-shade")).toHaveCount(0);
+  await expect(app.id("key-7")).toHaveCSS("opacity", "1");
   await expect(app.id("display-value")).toHaveText("7");
 });
 

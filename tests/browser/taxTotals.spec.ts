@@ -13,10 +13,12 @@ test("a 30-line receipt takes the amount and one key a line, and survives a rest
   await expect(row(app, 8)).toHaveText(["1,500", "120", "1,620"]);
   await expect(row(app, 10)).toHaveText(["3,000", "300", "3,300"]);
   await expect(row(app, "grand")).toHaveText(["4,500", "420", "4,920"]);
-  await app
-    .text("#6 excl.")
-    .first()
-    .evaluate((line) => line.scrollIntoView());
+  for (const line of ["#8 excl.", "#1 excl."]) {
+    await app
+      .text(line)
+      .first()
+      .evaluate((card) => card.scrollIntoView());
+  }
   await expect(app.id("total-grand-tax")).not.toBeInViewport();
   await app.keys("5 @8");
   await expect(app.id("total-grand-tax")).toBeInViewport();

@@ -3,6 +3,11 @@ import { PALETTES } from "@/theme/palette";
 import { testIdsOf } from "../support/keys";
 import { launch } from "./support/launch";
 
+function shading(app) {
+  const { calls, contexts } = app.native.View.prototype.setNativeProps.mock;
+  return calls.map(([{ opacity }], n) => `${contexts[n].props.testID} ${opacity}`);
+}
+
 test("acceptance checks 1 to 3", async () => {
   const app = await launch();
   for (const [keys, shown] of [
@@ -33,7 +38,7 @@ test("two fingers reported to both their views, as on iOS, count once each", asy
   await app.send("key-1", "touchStart", ...both);
   await app.send("key-2", "touchStart", ...both);
   expect(app.text("display-value")).toBe("12");
-  expect(app.screen.getAllByTestId("key-shade")).toHaveLength(2);
+  expect(shading(app)).toEqual(["key-1 0.6", "key-2 0.6"]);
 });
 
 test("a finger whose lifting was never reported does not block the next press", async () => {
@@ -41,7 +46,7 @@ test("a finger whose lifting was never reported does not block the next press", 
   await app.send("key-5", "touchStart", app.touchOn("key-5"));
   await app.keys("5");
   expect(app.text("display-value")).toBe("55");
-  expect(app.screen.queryAllByTestId("key-shade")).toEqual([]);
+  expect(shading(app)).toEqual(["key-5 0.6", "key-5 1", "key-5 0.6", "key-5 1"]);
 });
 
 test("VoiceOver, TalkBack and a keyboard press a key, and a touch's own click does not", async () => {
@@ -67,7 +72,7 @@ test("each press gives one light haptic, by the system's own means", async () =>
 
 test("a press redraws no key, and does not wait for storage", async () => {
   const app = await launch();
-  const props = () => app.screen.getAllByTestId(/^key-(?!shade)/).map((key) => key.props);
+  const props = () => app.screen.getAllByTestId(/^key-/).map((key) => key.props);
   const before = props();
   app.store.fails = (call) => call === "set";
   await app.keys("1 + 2 = in");
