@@ -29,6 +29,7 @@ export const en = {
     deleted: "Deleted",
     clear: "Clear",
     optional: "Optional",
+    yenUnit: "yen",
     discardTitle: "Discard what you typed?",
     discard: "Discard",
     keepEditing: "Keep editing",
@@ -194,7 +195,6 @@ export const en = {
     wageHoliday: "Holiday wage",
     transportPerDay: "Transport per day",
     yenAnHour: "yen/h",
-    yen: "yen",
     wageHint:
       "An empty weekend or holiday wage uses the regular wage. Holidays are listed in Settings.",
     deleteTitle: (name: string): string => `Delete ${name}?`,

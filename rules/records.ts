@@ -10,7 +10,7 @@ export interface Stamped {
 export type Unstamped<T extends Stamped> = Omit<T, keyof Stamped>;
 
 /** Whether `a` is a later version than `b`: by `createdAt`, then by `updatedAt`. */
-export function isNewer(a: Stamped, b: Stamped): boolean {
+function isNewer(a: Stamped, b: Stamped): boolean {
   const edited = (record: Stamped): number => (record.updatedAt ? Date.parse(record.updatedAt) : 0);
   return (Date.parse(a.createdAt) - Date.parse(b.createdAt) || edited(a) - edited(b)) > 0;
 }

@@ -1,6 +1,6 @@
 import type { License } from "./settings";
 
-export const TRIAL_DAYS = 30;
+const TRIAL_DAYS = 30;
 const MS_A_DAY = 86_400_000;
 
 /** Everything that the purchase unlocks: calculator keys by name, then screens and changes. */

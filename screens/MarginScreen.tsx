@@ -45,7 +45,7 @@ export function MarginScreen(): ReactElement {
             <NumberField
               key={field}
               label={field === "percent" ? t.margin.modes[form.mode] : t.margin[field]}
-              suffix={field === "percent" ? "%" : t.people.yen}
+              suffix={field === "percent" ? "%" : t.common.yenUnit}
               keyboardType={field === "percent" ? SIGNED_KEYBOARD : "decimal-pad"}
               value={
                 field !== worked ? form.texts[field] : answer ? formatNumber(answer.value) : ""

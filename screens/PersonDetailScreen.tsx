@@ -37,7 +37,6 @@ export function PersonDetailScreen({
         <IconButton
           icon="edit"
           label={t.people.editTitle}
-          locked={locked}
           onPress={() => navigation.navigate("PersonEdit", { person })}
         />
       }

@@ -69,7 +69,7 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
             <NumberField
               key={name}
               label={t.people[name]}
-              suffix={name === "transportPerDay" ? t.people.yen : t.people.yenAnHour}
+              suffix={name === "transportPerDay" ? t.common.yenUnit : t.people.yenAnHour}
               placeholder={t.common.optional}
               keyboardType="number-pad"
               {...bindField(form, name)}

@@ -7,7 +7,7 @@ const glyphs = require("../theme/icons.json");
 
 const FONT = "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf";
 
-/** Has Metro bundle only the glyphs of theme/icons.json: 4 kB of a 357 kB font. */
+/** Has Metro bundle only the glyphs of theme/icons.json: a hundredth of the font. */
 async function withIconSubset(config) {
   const source = require.resolve(FONT);
   // Beside the font, where Metro already looks for assets.

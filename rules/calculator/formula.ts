@@ -27,7 +27,7 @@ export function operandText(value: string): string {
   return withCommas(shown ? plain(shown) : value);
 }
 
-export function tokenText({ type, value }: Token, words: TaxWords): string {
+function tokenText({ type, value }: Token, words: TaxWords): string {
   if (type === "num") return operandText(value);
   if (isOperator(value)) return OPERATOR_SIGNS[value];
   const step = readTaxStep(value);

@@ -70,7 +70,7 @@ export interface Step {
   row?: FinishedRow;
 }
 
-export const CLEARED: Calculation = {
+const CLEARED: Calculation = {
   tape: null,
   entry: null,
   result: null,
