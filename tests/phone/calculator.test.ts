@@ -5,7 +5,7 @@ import { launch } from "./support/launch";
 
 function shading(app) {
   const { calls, contexts } = app.native.View.prototype.setNativeProps.mock;
-  return calls.map(([{ opacity }], n) => `${contexts[n].props.testID} ${opacity}`);
+  return calls.map(([{ style }], n) => `${contexts[n].props.testID} ${style.opacity}`);
 }
 
 test("acceptance checks 1 to 3", async () => {
