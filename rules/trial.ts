@@ -1,7 +1,7 @@
 import type { License } from "./settings";
+import { MS_A_DAY } from "./time/calendar";
 
 const TRIAL_DAYS = 30;
-const MS_A_DAY = 86_400_000;
 
 /** Everything that the purchase unlocks: calculator keys by name, then screens and changes. */
 const PAID_FEATURES = [
@@ -19,10 +19,6 @@ const PAID_FEATURES = [
 ] as const;
 export type PaidFeature = (typeof PAID_FEATURES)[number];
 
-export function isPaid(name: string): name is PaidFeature {
-  return (PAID_FEATURES as readonly string[]).includes(name);
-}
-
 export type Access =
   { kind: "purchased" } | { kind: "trial"; daysLeft: number } | { kind: "expired" };
 
@@ -35,5 +31,5 @@ export function accessAt({ purchased, firstLaunch }: License, now: number): Acce
 }
 
 export function isLocked(feature: string, access: Access): boolean {
-  return access.kind === "expired" && isPaid(feature);
+  return access.kind === "expired" && (PAID_FEATURES as readonly string[]).includes(feature);
 }

@@ -34,23 +34,19 @@ export function WorkEntryScreen({ route, navigation }: ScreenProps<"WorkEntry">)
 
   const [lastSaved, setLastSaved] = useState<Message | null>(null);
 
-  const saveThen = (next: (saved: SavedShift, message: Message | null) => unknown): Promise<void> =>
+  const saveThen = (next: (saved: SavedShift) => unknown): Promise<void> =>
     once(async () => {
       const saved = await editor.save();
-      if (saved)
-        await next(
-          saved,
-          saved.stored ? { text: t.common.savedNamed(entryText(saved.shift, t)) } : null,
-        );
+      if (saved) await next(saved);
     });
   const saveAndLeave = (): Promise<void> =>
-    saveThen((_saved, message) => {
+    saveThen(({ message }) => {
       if (message) toast(message);
       leave();
     });
   // Said below the form, since a toast would cover the date just as it moves on.
   const saveAndContinue = (): Promise<void> =>
-    saveThen(({ shift }, message) => {
+    saveThen(({ shift, message }) => {
       setLastSaved(message);
       return editor.continueAfter(shift);
     });

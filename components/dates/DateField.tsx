@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/base/IconButton";
 import { showOverlay } from "@/components/base/Overlay";
-import { ReadField, type ReadFieldProps, SIGNED_KEYBOARD } from "@/components/form/ReadField";
-import { useSettled } from "@/components/form/useSettled";
+import { PatientField } from "@/components/form/PatientField";
+import { type ReadFieldProps, SIGNED_KEYBOARD } from "@/components/form/ReadField";
 import { useText } from "@/locales/TextProvider";
 import { readDate } from "@/rules/input/date";
 import { localDate } from "@/rules/time/calendar";
@@ -16,21 +16,18 @@ function today(): string {
 }
 
 /** A date that is typed or picked, with its weekday beside it. */
-export function DateField({ problem, ...field }: Omit<ReadFieldProps, "label">): ReactElement {
+export function DateField(field: Omit<ReadFieldProps, "label">): ReactElement {
   const t = useText();
-  const [settled, settle] = useSettled(field.value);
   const date = readDate(field.value);
   const pick = (): void =>
     showOverlay(
       <CalendarSheet date={date.ok ? date.value : today()} onPick={field.onChangeText} />,
     );
   return (
-    <ReadField
+    <PatientField
       label={t.dates.date}
       keyboardType={SIGNED_KEYBOARD}
       badge={date.ok ? dayText(date.value, t) : undefined}
-      onBlur={settle}
-      problem={settled || field.submitted ? problem : undefined}
       trailing={
         field.readOnly ? null : (
           <IconButton

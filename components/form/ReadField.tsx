@@ -6,7 +6,7 @@ import { useText } from "@/locales/TextProvider";
 import { afterEditOfGrouped } from "@/rules/input/number";
 import type { Problem } from "@/rules/input/reading";
 
-export interface ReadFieldProps extends FieldProps {
+export interface ReadFieldProps extends Omit<FieldProps, "error"> {
   value: string;
   onChangeText: (text: string) => void;
   problem?: Problem;
@@ -15,10 +15,10 @@ export interface ReadFieldProps extends FieldProps {
 }
 
 /** A field that names what its reader refused. */
-export function ReadField({ problem, submitted, error, ...field }: ReadFieldProps): ReactElement {
+export function ReadField({ problem, submitted, ...field }: ReadFieldProps): ReactElement {
   const t = useText();
   const shows = problem && (submitted || problem !== "missing");
-  return <Field {...field} error={shows ? t.problems[problem] : error} />;
+  return <Field {...field} error={shows ? t.problems[problem] : undefined} />;
 }
 
 /** iOS has a minus sign only on its punctuation keyboard. */

@@ -1,4 +1,5 @@
 import type { Message } from "@/components/base/Notice";
+import { collectionNames } from "@/components/shell/collectionNames";
 import { type BackupProblem, MAX_BACKUP_MB } from "@/data/backup/format";
 import type { Catalogue } from "@/locales/en";
 import type { BackupOutcome } from "@/state/backup";
@@ -30,8 +31,7 @@ export function backupMessage(outcome: BackupOutcome, t: Catalogue): Message {
       if (outcome.shared !== "offered") return { text: t.sharing[outcome.shared], danger: true };
       if (outcome.tooLarge) return { text: t.backup.exportTooLarge(MAX_BACKUP_MB), danger: true };
       if (outcome.lacks.length === 0) return { text: t.backup.exported };
-      const parts = t.common.list(outcome.lacks.map((name) => t.storage.collections[name]));
-      return { text: t.backup.lacks(parts), danger: true };
+      return { text: t.backup.lacks(collectionNames(outcome.lacks, t)), danger: true };
     }
     default:
       return { text: t.backup.done[outcome.kind] };

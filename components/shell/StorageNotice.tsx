@@ -10,12 +10,12 @@ import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
 import { writeNow, useStorageHealth } from "@/state/database";
 
+import { collectionNames } from "./collectionNames";
+
 function healthMessage({ unsaved, unreadable }: StorageHealth, t: Catalogue): Message | null {
   if (unsaved) return { text: t.storage.unsaved, danger: true };
   if (unreadable.length === 0) return null;
-  const text = t.storage.unreadable(
-    t.common.list(unreadable.map((name) => t.storage.collections[name])),
-  );
+  const text = t.storage.unreadable(collectionNames(unreadable, t));
   return {
     text,
     cause: unreadable.includes("settings") ? t.storage.settingsLost : undefined,

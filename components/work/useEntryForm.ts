@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { confirm } from "@/components/base/ask";
+import type { Message } from "@/components/base/Notice";
 import type { BoundForm } from "@/components/form/bindField";
 import { useForm } from "@/components/form/useForm";
 import { useText } from "@/locales/TextProvider";
@@ -24,8 +25,8 @@ import { entryText } from "./entryText";
 
 export interface SavedShift {
   shift: DatedShift;
-  /** False while it is held only in memory. */
-  stored: boolean;
+  /** Says that it was saved. Null while it is held only in memory. */
+  message: Message | null;
 }
 
 export interface EntryEditor {
@@ -64,7 +65,8 @@ export function useEntryForm(person: Person, start: WorkEntry | string): EntryEd
       const question = { title: t.entries.doubts[doubt], lines: [entryText(shift, t)] };
       if (!(await confirm({ ...question, action: t.common.save, look: "primary" }))) return null;
     }
-    return { shift, stored: await storeEntry(person, shift, editing) };
+    const stored = await storeEntry(person, shift, editing);
+    return { shift, message: stored ? { text: t.common.savedNamed(entryText(shift, t)) } : null };
   };
 
   const continueAfter = async (shift: DatedShift): Promise<void> => {

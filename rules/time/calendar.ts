@@ -2,7 +2,7 @@
  * Dates are local calendar dates written `YYYY-MM-DD`, and months `YYYY-MM`. `Date.UTC` serves
  * only as a day counter here: no instant is ever converted through it.
  */
-const MS_A_DAY = 86_400_000;
+export const MS_A_DAY = 86_400_000;
 
 export interface DateParts {
   year: number;
