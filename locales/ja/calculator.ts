@@ -1,0 +1,46 @@
+import type { calculator as english } from "../en/calculator";
+
+export const calculator: typeof english = {
+  keys: {
+    "00": "ゼロゼロ",
+    point: "小数点",
+    add: "たす",
+    subtract: "ひく",
+    multiply: "かける",
+    divide: "わる",
+    equals: "イコール",
+    percent: "パーセント",
+    "tax-in": "税込",
+    "tax-out": "税抜",
+    gt: "グランドトータル",
+    constant: "定数",
+    "m-plus": "メモリープラス",
+    "m-minus": "メモリーマイナス",
+    mr: "メモリーリコール",
+    ac: "オールクリア",
+    c: "クリア",
+    backspace: "1桁消す",
+    sign: "符号を切り替える",
+  },
+  calculator: {
+    rate: "税率",
+    taxWords: { "tax-in": "税込", "tax-out": "税抜", tax: "税額" },
+    copyHint: "長押しでコピー",
+    copy: "コピー",
+    copied: (number) => `${number} をコピーしました`,
+    copyFailed: "コピーできませんでした",
+    holdsGrandTotal: "グランドトータルあり",
+    holdsMemory: "メモリーあり",
+    faults: {
+      overflow: "桁あふれです",
+      "divide-by-zero": "0では割れません",
+      unreadable: "この計算式は再計算できません",
+    },
+    pressC: (cause) => `${cause}。Cで解除`,
+    remarks: {
+      "memory-cleared": "メモリーを消去",
+      "constant-needs-operation": "先に＋−×÷と数を押してください",
+      "formula-full": "式が上限です。＝を押して続けます",
+    },
+  },
+};

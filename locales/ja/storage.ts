@@ -1,0 +1,21 @@
+import type { storage as english } from "../en/storage";
+
+export const storage: typeof english = {
+  storage: {
+    collections: {
+      settings: "設定",
+      people: "スタッフ",
+      holidays: "祝日",
+      taxLines: "税率別合計の明細",
+      history: "履歴",
+      entries: "勤務記録",
+    },
+    unreadable: (parts) =>
+      `保存データの一部（${parts}）を読み込めませんでした。そのデータには触れず、新しい記録は別に保存します。`,
+    settingsLost: "設定で端数処理を確認し、購入済みの場合は「購入を復元」を押してください。",
+    unsaved:
+      "端末に保存できませんでした。変更はアプリを開いている間は残ります。空き容量を増やすか、バックアップを書き出してください。",
+    unsavedMark: "未保存",
+    retry: "もう一度保存",
+  },
+};
