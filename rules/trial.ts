@@ -1,3 +1,4 @@
+import type { CalculatorKey } from "./calculator/state";
 import type { License } from "./settings";
 import { MS_A_DAY } from "./time/calendar";
 
@@ -19,6 +20,10 @@ const PAID_FEATURES = [
 ] as const;
 export type PaidFeature = (typeof PAID_FEATURES)[number];
 
+/** Whatever may be asked for, paid or free. */
+export type Feature =
+  PaidFeature | CalculatorKey | "Calculator" | "History" | "WorkRecords" | "Settings";
+
 export type Access =
   { kind: "purchased" } | { kind: "trial"; daysLeft: number } | { kind: "expired" };
 
@@ -30,6 +35,6 @@ export function accessAt({ purchased, firstLaunch }: License, now: number): Acce
   return { kind: "trial", daysLeft: Math.max(1, Math.ceil(TRIAL_DAYS - elapsed / MS_A_DAY)) };
 }
 
-export function isLocked(feature: string, access: Access): boolean {
+export function isLocked(feature: Feature, access: Access): boolean {
   return access.kind === "expired" && (PAID_FEATURES as readonly string[]).includes(feature);
 }

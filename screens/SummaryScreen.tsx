@@ -13,7 +13,7 @@ import { ExportButtons } from "@/components/work/ExportButtons";
 import { type Figure, summaryWords } from "@/components/work/summaryText";
 import { usePeriodOf } from "@/components/work/usePeriodOf";
 import { useText } from "@/locales/TextProvider";
-import { useStorageHealth } from "@/state/database";
+import { useStorageHealth } from "@/state/storageHealth";
 import { showPeriod } from "@/state/period";
 
 import type { ScreenProps } from "./routes";

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 
-import { type Access, accessAt, isLocked } from "@/rules/trial";
+import { type Access, accessAt, type Feature, isLocked } from "@/rules/trial";
 
 import { useSettings } from "./settings";
 
@@ -9,7 +9,7 @@ interface AccessState {
   /** As of the latest check. It drives the lock marks; `allow` decides from the clock itself. */
   access: Access;
   /** A new object each time that a locked feature is asked for. */
-  refused: { feature: string } | null;
+  refused: { feature: Feature } | null;
 }
 
 export const useAccess = create<AccessState>(() => ({
@@ -24,12 +24,12 @@ export function checkAccess(): Access {
 }
 
 /** Whether a key, screen or change may be used right now. If not, the purchase is offered. */
-export function allow(feature: string): boolean {
+export function allow(feature: Feature): boolean {
   if (!isLocked(feature, checkAccess())) return true;
   useAccess.setState({ refused: { feature } });
   return false;
 }
 
-export function useLocked(feature: string): boolean {
+export function useLocked(feature: Feature): boolean {
   return useAccess((state) => isLocked(feature, state.access));
 }

@@ -1,23 +1,13 @@
-import { create } from "zustand";
-
 import { openDatabase } from "@/data/database";
 import { deviceStorage } from "@/data/storage/asyncStorage";
-import type { StorageHealth } from "@/data/storage/storage";
-import { newId } from "@/device/ids";
-import type { Stamped } from "@/rules/records";
 
-export const useStorageHealth = create<StorageHealth>(() => ({ unreadable: [], unsaved: false }));
+import { reportHealth } from "./storageHealth";
 
 /** Two frames: the display shows a key's result before its page is encoded and written. */
 const WRITE_DELAY_MS = 32;
 
 export const db = openDatabase(deviceStorage, {
-  onHealth: (health) => {
-    const known = useStorageHealth.getState();
-    const isSame =
-      known.unsaved === health.unsaved && `${known.unreadable}` === `${health.unreadable}`;
-    if (!isSame) useStorageHealth.setState(health);
-  },
+  onHealth: reportHealth,
   beforeWrite: () => new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS)),
 });
 
@@ -36,12 +26,4 @@ export async function showing(
 ): Promise<boolean> {
   await refresh();
   return written;
-}
-
-/** The id and times for a new record, or for an edit of `before`. */
-export function stamp(before?: Stamped): Stamped {
-  const now = new Date().toISOString();
-  return before
-    ? { id: before.id, createdAt: before.createdAt, updatedAt: now }
-    : { id: newId(), createdAt: now };
 }

@@ -11,7 +11,8 @@ import {
 import { payMonthOf, withNeighbours } from "@/rules/work/period";
 import type { Person } from "@/rules/work/person";
 
-import { db, showing, stamp } from "./database";
+import { db, showing } from "./database";
+import { stamp } from "./stamp";
 import { showPeriod } from "./period";
 
 export interface ShiftCheck {

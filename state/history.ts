@@ -5,7 +5,8 @@ import type { HistoryItem } from "@/rules/history";
 import type { Unstamped } from "@/rules/records";
 import { localDate } from "@/rules/time/calendar";
 
-import { db, showing, stamp } from "./database";
+import { db, showing } from "./database";
+import { stamp } from "./stamp";
 import { releaseRow } from "./historyLog";
 
 const ROWS_AT_A_TIME = 30;

@@ -2,7 +2,8 @@ import { addHistory, updateHistory } from "@/data/history";
 import type { FinishedRow } from "@/rules/calculator/state";
 import { calculatorMode, type HistoryItem, type HistoryMode } from "@/rules/history";
 
-import { db, stamp } from "./database";
+import { db } from "./database";
+import { stamp } from "./stamp";
 
 /** The calculator's latest row, which carrying on from a `%` or tax result updates. */
 let openRow: HistoryItem | null = null;

@@ -5,7 +5,8 @@ import { loadPeople, removePerson, savePerson } from "@/data/people";
 import type { Unstamped } from "@/rules/records";
 import type { Person } from "@/rules/work/person";
 
-import { db, showing, stamp } from "./database";
+import { db, showing } from "./database";
+import { stamp } from "./stamp";
 
 /** Null until loaded. */
 export const usePeople = create<{ people: Person[] | null }>(() => ({ people: null }));

@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 
-import { faceOf } from "@/components/keypad/faces";
+import { faceOf, type KeyFace } from "@/components/keypad/faces";
 import type { Grid } from "@/components/keypad/grid";
 import { Keypad } from "@/components/keypad/Keypad";
+import type { Catalogue } from "@/locales/en";
 import type { CalculatorKey } from "@/rules/calculator/state";
+import { isLocked } from "@/rules/trial";
+import { useAccess } from "@/state/access";
 import { pressKey } from "@/state/calculator";
 
 const GRID: Grid<CalculatorKey> = {
@@ -19,5 +22,10 @@ const GRID: Grid<CalculatorKey> = {
 };
 
 export function CalculatorKeypad(): ReactElement {
-  return <Keypad grid={GRID} faceOf={faceOf} share={0.56} onKey={pressKey} />;
+  const access = useAccess((state) => state.access);
+  const face = (key: CalculatorKey, t: Catalogue): KeyFace => ({
+    ...faceOf(key, t),
+    locked: isLocked(key, access),
+  });
+  return <Keypad grid={GRID} faceOf={face} share={0.56} onKey={pressKey} />;
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/base/Chip";
+import { StorageMark } from "@/components/shell/StorageMark";
 import { useText } from "@/locales/TextProvider";
 import { OPERATOR_SIGNS } from "@/rules/calculator/formula";
 import { formatNumber } from "@/rules/number/format";
 import { useCalculator } from "@/state/calculator";
-import { useStorageHealth } from "@/state/database";
 
 /** GT, M and K, in up to two rows of `width`. */
 export function Indicators({ width }: { width: number }): ReactElement {
@@ -14,7 +14,6 @@ export function Indicators({ width }: { width: number }): ReactElement {
   const hasTotal = useCalculator((state) => !state.grandTotal.isZero());
   const hasMemory = useCalculator((state) => !state.memory.isZero());
   const constant = useCalculator((state) => state.constant);
-  const unsaved = useStorageHealth((health) => health.unsaved);
   const stored =
     constant && `${OPERATOR_SIGNS[constant.operator]} ${formatNumber(constant.operand)}`;
   return (
@@ -22,7 +21,7 @@ export function Indicators({ width }: { width: number }): ReactElement {
       testID="display-indicators"
       className="h-11 flex-1 flex-row flex-wrap content-center justify-end gap-1"
     >
-      {unsaved && <Chip danger text={t.storage.unsavedMark} width={width / 2} />}
+      <StorageMark width={width / 2} />
       {hasTotal && <Chip text="GT" spoken={t.calculator.holdsGrandTotal} />}
       {hasMemory && <Chip text="M" spoken={t.calculator.holdsMemory} />}
       {stored ? (

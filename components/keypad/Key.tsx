@@ -25,7 +25,6 @@ interface Props<Name> {
   ref: Ref<View>;
   cell: Cell<Name>;
   face: KeyFace;
-  locked: boolean;
   /** The whole keypad's size in points. */
   pad: { width: number; height: number; textScale: number };
   onPress: (cell: Cell<Name>) => Release;
@@ -35,11 +34,11 @@ export function Key<Name extends string>({
   ref,
   cell,
   face,
-  locked,
   pad,
   onPress,
 }: Props<Name>): ReactElement {
   const t = useText();
+  const { locked } = face;
   const look = LOOKS[face.look];
   const width = (cell.right - cell.left) * pad.width - 5;
   const tallest = Math.min(look.size * pad.textScale, (cell.bottom - cell.top) * pad.height * 0.72);

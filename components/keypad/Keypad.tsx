@@ -4,8 +4,6 @@ import { View } from "react-native";
 import { tick } from "@/device/haptics";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
-import { isLocked } from "@/rules/trial";
-import { useAccess } from "@/state/access";
 import { MIN_TARGET, useRoom } from "@/theme/sizing";
 
 import type { KeyFace } from "./faces";
@@ -34,7 +32,6 @@ export function Keypad<Name extends string>({
 }: Props<Name>): ReactElement {
   const t = useText();
   const room = useRoom();
-  const access = useAccess((state) => state.access);
   const [views] = useState(() => new Map<Name, View | null>());
   const cells = cellsOf(grid);
   const weights = weightsOf(grid);
@@ -69,7 +66,6 @@ export function Keypad<Name extends string>({
           ref={(view) => void views.set(cell.key, view)}
           cell={cell}
           face={faceOf(cell.key, t)}
-          locked={isLocked(cell.key, access)}
           pad={pad}
           onPress={press}
         />

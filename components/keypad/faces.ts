@@ -14,6 +14,7 @@ export interface KeyFace {
   icon?: IconName;
   /** The longest label among its neighbours, which all shrink to the size that this one needs. */
   sizedAs?: string;
+  locked?: boolean;
 }
 
 const LABELS = { percent: "%", gt: "GT", "m-plus": "M+", "m-minus": "M−", mr: "MR" } as const;

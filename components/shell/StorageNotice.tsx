@@ -8,7 +8,8 @@ import { toast } from "@/components/base/Toast";
 import type { StorageHealth } from "@/data/storage/storage";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
-import { writeNow, useStorageHealth } from "@/state/database";
+import { writeNow } from "@/state/database";
+import { useStorageHealth } from "@/state/storageHealth";
 
 import { collectionNames } from "./collectionNames";
 
