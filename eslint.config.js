@@ -58,6 +58,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["{components,screens}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Pressable", "TouchableOpacity"],
+          message: "Use Tap, which guards against double taps.",
+        },
+      ],
+    },
+  },
+  {
     files: ["rules/**"],
     rules: {
       "no-restricted-imports": [

@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { DoubleTapShield } from "@/components/base/DoubleTapShield";
 import { KeyboardRoot } from "@/components/base/keyboard";
 import { OverlayHost } from "@/components/base/Overlay";
 import { ToastHost } from "@/components/base/Toast";
@@ -39,18 +40,20 @@ export function App(): ReactElement | null {
       <KeyboardRoot>
         <TextProvider>
           <StatusBar style="auto" />
-          <OverlayHost>
-            <NavigationContainer
-              ref={navigator}
-              theme={theme}
-              documentTitle={{ enabled: false }}
-              onReady={SplashScreen.hide}
-              onStateChange={checkAccess}
-            >
-              <Navigator />
-            </NavigationContainer>
-          </OverlayHost>
-          <ToastHost />
+          <DoubleTapShield>
+            <OverlayHost>
+              <NavigationContainer
+                ref={navigator}
+                theme={theme}
+                documentTitle={{ enabled: false }}
+                onReady={SplashScreen.hide}
+                onStateChange={checkAccess}
+              >
+                <Navigator />
+              </NavigationContainer>
+            </OverlayHost>
+            <ToastHost />
+          </DoubleTapShield>
           <Services />
         </TextProvider>
       </KeyboardRoot>

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
 
 import { useText } from "@/locales/TextProvider";
 
 import { Icon } from "./Icon";
+import { Tap } from "./Tap";
 
 const LOOKS = {
   primary: { box: "bg-accent", text: "text-on-accent", icon: "on-accent" },
@@ -36,11 +37,11 @@ export function Button({
   const t = useText();
   const { box, text, icon } = LOOKS[look];
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={locked ? t.common.locked(label) : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 max-w-full flex-row items-center justify-center gap-1 rounded-xl px-2.5 py-2 active:opacity-60 ${box} ${grow ? "grow" : ""} ${disabled ? "opacity-40" : ""}`}
     >
       {locked && <Icon name="lock" size={14} color={icon} />}
@@ -50,6 +51,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 
 import { useText } from "@/locales/TextProvider";
 import type { ColorRole } from "@/theme/palette";
 
 import { Icon, type IconName } from "./Icon";
 import { LockMark } from "./LockMark";
+import { Tap } from "./Tap";
 
 interface Props {
   icon: IconName;
@@ -14,19 +14,29 @@ interface Props {
   color?: ColorRole;
   size?: number;
   locked?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, size, locked }: Props): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size,
+  locked,
+  repeats,
+}: Props): ReactElement {
   const t = useText();
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={locked ? t.common.locked(label) : label}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className="h-11 w-11 items-center justify-center rounded-full active:bg-pressed"
     >
       <Icon name={icon} color={color} size={size} />
       {locked && <LockMark />}
-    </Pressable>
+    </Tap>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { TABULAR } from "@/theme/sizing";
+
+import { Tap } from "./Tap";
 
 interface Props {
   title: string;
@@ -48,13 +50,9 @@ export function ListCard({
   return (
     <View testID={testID} className="flex-row items-center overflow-hidden rounded-lg bg-card">
       {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          className={`${layout} active:bg-pressed`}
-        >
+        <Tap role="button" onPress={onPress} className={`${layout} active:bg-pressed`}>
           {body}
-        </Pressable>
+        </Tap>
       ) : (
         <View accessible className={layout}>
           {body}

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { create } from "zustand";
 
 import { useText } from "@/locales/TextProvider";
 
 import { onEscape } from "./escape";
+import { Tap } from "./Tap";
 
 interface Shown {
   content: ReactElement;
@@ -46,7 +47,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
           onAccessibilityEscape={dismissOverlay}
           className="absolute inset-0 items-center justify-end overflow-hidden"
         >
-          <Pressable
+          <Tap
             role="button"
             aria-label={t.common.close}
             onPress={dismissOverlay}

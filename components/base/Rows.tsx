@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { TABULAR } from "@/theme/sizing";
 
 import { Icon, type IconName } from "./Icon";
+import { Tap } from "./Tap";
 
 /** A label and its figure, which drops to a second line when both do not fit. */
 export function ValueRow({
@@ -41,16 +42,16 @@ interface ActionProps {
 
 export function ActionRow({ icon, label, onPress, disabled }: ActionProps): ReactElement {
   return (
-    <Pressable
+    <Tap
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center gap-3 px-4 py-3 active:bg-pressed ${disabled ? "opacity-40" : ""}`}
     >
       <Icon name={icon} color="muted" size={22} />
       <Text className="flex-1 text-base font-medium text-ink">{label}</Text>
       <Icon name="chevron-right" color="muted" size={20} />
-    </Pressable>
+    </Tap>
   );
 }
 

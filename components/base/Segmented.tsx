@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
+
+import { Tap } from "./Tap";
 
 export interface SegmentedProps<T> {
   /** The group's spoken name. */
@@ -30,9 +32,10 @@ export function Segmented<T extends string | number>({
   return (
     <View role="radiogroup" aria-label={label} className={SEGMENTS.track}>
       {options.map((option) => (
-        <Pressable
+        <Tap
           key={option}
           role="radio"
+          repeats
           aria-checked={option === value}
           onPress={() => onChange(option)}
           className={`${SEGMENTS.slot} active:opacity-60`}
@@ -45,7 +48,7 @@ export function Segmented<T extends string | number>({
               {nameOf(option)}
             </Text>
           </View>
-        </Pressable>
+        </Tap>
       ))}
     </View>
   );

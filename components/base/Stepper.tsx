@@ -13,9 +13,9 @@ interface Props extends PropsWithChildren {
 export function Stepper({ previous, next, onStep, children }: Props): ReactElement {
   return (
     <View className="flex-row items-center">
-      <IconButton icon="chevron-left" label={previous} onPress={() => onStep(-1)} />
+      <IconButton repeats icon="chevron-left" label={previous} onPress={() => onStep(-1)} />
       <View className="flex-1 items-center">{children}</View>
-      <IconButton icon="chevron-right" label={next} onPress={() => onStep(1)} />
+      <IconButton repeats icon="chevron-right" label={next} onPress={() => onStep(1)} />
     </View>
   );
 }

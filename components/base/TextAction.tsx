@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
+
+import { Tap } from "./Tap";
 
 /** A word that acts, in a header or a notice. */
 export function TextAction({
@@ -10,14 +12,14 @@ export function TextAction({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
+    <Tap
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 min-w-11 items-center justify-center rounded-xl px-2 active:bg-pressed"
     >
       <Text maxFontSizeMultiplier={1.3} className="text-[15px] font-semibold text-accent">
         {label}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }

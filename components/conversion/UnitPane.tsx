@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
 
 import { ChoiceGrid } from "@/components/base/ChoiceGrid";
 import { Group } from "@/components/base/Group";
 import { Icon } from "@/components/base/Icon";
 import { showOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
+import { Tap } from "@/components/base/Tap";
 import { NumberField } from "@/components/form/ReadField";
 import { useText } from "@/locales/TextProvider";
 import { convert, type Dimension, readQuantity, type Unit, UNITS } from "@/rules/conversion";
@@ -36,7 +37,7 @@ function UnitButton({
       </Sheet>,
     );
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={`${title}: ${nameOf(unit)}`}
       onPress={open}
@@ -46,7 +47,7 @@ function UnitButton({
         {nameOf(unit)}
       </Text>
       <Icon name="arrow-drop-down" color="accent" />
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 // The package's index would bring its agenda and timeline into the app too.
 import Calendar from "react-native-calendars/src/calendar";
 import type { DateData } from "react-native-calendars/src/types";
@@ -7,6 +7,7 @@ import type { DateData } from "react-native-calendars/src/types";
 import { dismissOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { Stepper } from "@/components/base/Stepper";
+import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { addMonths, monthOf } from "@/rules/time/calendar";
 import { usePalette } from "@/theme/usePalette";
@@ -39,7 +40,7 @@ interface DayProps {
 function Day({ date, marking, onPress }: DayProps): ReactElement {
   const t = useText();
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={date && fullDayText(date.dateString, t)}
       onPress={() => onPress?.(date)}
@@ -51,7 +52,7 @@ function Day({ date, marking, onPress }: DayProps): ReactElement {
       >
         {date?.day}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }
 

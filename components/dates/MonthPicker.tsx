@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { ChoiceGrid } from "@/components/base/ChoiceGrid";
 import { Icon } from "@/components/base/Icon";
 import { showOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { Stepper } from "@/components/base/Stepper";
+import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { addMonths, dateParts, type DateRange } from "@/rules/time/calendar";
 
@@ -52,7 +53,7 @@ export function MonthPicker({
         next={t.dates.nextMonth}
         onStep={(by) => onChange(addMonths(month, by))}
       >
-        <Pressable
+        <Tap
           testID="period"
           role="button"
           accessibilityHint={t.dates.pickMonth}
@@ -68,7 +69,7 @@ export function MonthPicker({
           <Text maxFontSizeMultiplier={1.5} className="text-center text-[13px] text-muted">
             {rangeText(dates, t)}
           </Text>
-        </Pressable>
+        </Tap>
       </Stepper>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 import { type StoreApi, useStore } from "zustand";
 
 import { FitText } from "@/components/base/FitText";
+import { Tap } from "@/components/base/Tap";
 import { toast } from "@/components/base/Toast";
 import { copyText } from "@/device/clipboard";
 import { useText } from "@/locales/TextProvider";
@@ -45,7 +45,8 @@ export function DisplayValue<State>(props: Props<State>): ReactElement {
     );
   };
   return (
-    <Pressable
+    <Tap
+      onPress={copy}
       onLongPress={copy}
       accessibilityHint={t.calculator.copyHint}
       accessibilityActions={[{ name: "copy", label: t.calculator.copy }]}
@@ -53,6 +54,6 @@ export function DisplayValue<State>(props: Props<State>): ReactElement {
       className="web:select-none"
     >
       <Digits {...props} />
-    </Pressable>
+    </Tap>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/base/Icon";
 import { dismissOverlay, showOverlay } from "@/components/base/Overlay";
+import { Tap } from "@/components/base/Tap";
 import { tick } from "@/device/haptics";
 import { useText } from "@/locales/TextProvider";
 import { allow, checkAccess } from "@/state/access";
@@ -28,7 +29,7 @@ function TabButton({
 }): ReactElement {
   const t = useText();
   return (
-    <Pressable
+    <Tap
       testID={`tab-${tab}`}
       role="button"
       accessibilityState={{ selected: isCurrent }}
@@ -44,7 +45,7 @@ function TabButton({
       >
         {t.screens[tab]}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }
 
@@ -77,7 +78,7 @@ export function BottomBar({ current, onOpen }: Props): ReactElement {
     >
       <View style={{ height: BAR_HEIGHT, maxWidth: MAX_CONTENT_WIDTH }} className="w-full flex-row">
         {half(TABS.slice(0, 2))}
-        <Pressable
+        <Tap
           testID="menu"
           role="button"
           aria-label={t.common.menu}
@@ -87,7 +88,7 @@ export function BottomBar({ current, onOpen }: Props): ReactElement {
           <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
             <Icon name="apps" color="on-accent" />
           </View>
-        </Pressable>
+        </Tap>
         {half(TABS.slice(2))}
       </View>
     </View>

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/base/Icon";
 import { LockMark } from "@/components/base/LockMark";
+import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { useLocked } from "@/state/access";
 import { useRoom } from "@/theme/sizing";
@@ -19,7 +20,7 @@ function MenuItem({ destination, onOpen }: Props & { destination: Destination })
   const locked = useLocked(destination);
   const name = t.screens[destination];
   return (
-    <Pressable
+    <Tap
       role="menuitem"
       aria-label={locked ? t.common.locked(name) : name}
       onPress={() => onOpen(destination)}
@@ -37,7 +38,7 @@ function MenuItem({ destination, onOpen }: Props & { destination: Destination })
       >
         {name}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }
 

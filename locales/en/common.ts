@@ -23,6 +23,7 @@ export const common = {
     saved: "Saved",
     delete: "Delete",
     deleted: "Deleted",
+    undo: "Undo",
     clear: "Clear",
     optional: "Optional",
     yenUnit: "yen",

@@ -24,6 +24,7 @@ export const common: typeof english = {
     saved: "保存しました",
     delete: "削除",
     deleted: "削除しました",
+    undo: "元に戻す",
     clear: "クリア",
     optional: "任意",
     yenUnit: "円",

@@ -29,12 +29,15 @@ function driver(page, t) {
       await app.id("menu").tap();
       await page.getByRole("menuitem", { name: t.screens[name] }).tap();
     },
+    /** Waits out the moment in which a tap on the same spot would count as a double tap. */
+    steady: () => page.getByTestId("double-tap-shield").waitFor({ state: "detached" }),
     async centre(testId) {
       const { x, y, width, height } = await app.id(testId).boundingBox();
       return { x: x + width / 2, y: y + height / 2 };
     },
     async keys(script) {
       const places = {};
+      await app.steady();
       for (const testId of testIdsOf(script)) {
         const { x, y } = (places[testId] ??= await app.centre(testId));
         await page.touchscreen.tap(x, y);
