@@ -1,13 +1,13 @@
 import * as v from "valibot";
 
 import { isDecimalText } from "@/rules/calculator/evaluate";
-import { MAX_TOKENS, type Token } from "@/rules/calculator/tokens";
+import { MAX_TOKENS, MEMORY_KEYS, REGISTERS, type Token } from "@/rules/calculator/tokens";
 import { HISTORY_MODES, type HistoryItem } from "@/rules/history";
 import { characterCount, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/rules/input/text";
 import { DISPLAY_DIGITS } from "@/rules/number/decimal";
 import { ROUNDINGS } from "@/rules/number/rounding";
 import type { License, Preferences } from "@/rules/settings";
-import { TAX_RATES } from "@/rules/tax/tax";
+import { isTaxRate, type TaxRate } from "@/rules/tax/tax";
 import type { TaxLine } from "@/rules/tax/totals";
 import { isDate } from "@/rules/time/calendar";
 import { MINUTES_A_DAY } from "@/rules/time/clock";
@@ -41,6 +41,7 @@ const MAX_YEN = 10 ** DISPLAY_DIGITS - 1;
 const id = textWhere((text) => /^[ -~]{1,64}$/.test(text));
 const date = textWhere(isDate);
 const yen = integerIn(0, MAX_YEN);
+const rate = v.custom<TaxRate>(isTaxRate);
 const clockTime = integerIn(0, MINUTES_A_DAY - 1);
 
 export const instantSchema: Schema<string> = textWhere(
@@ -49,9 +50,13 @@ export const instantSchema: Schema<string> = textWhere(
 
 const stamped = { id, createdAt: instantSchema, updatedAt: v.optional(instantSchema) };
 
-const preferences = { rounding: v.picklist(ROUNDINGS), defaultRate: v.picklist(TAX_RATES) };
+const preferences = { rounding: v.picklist(ROUNDINGS), defaultRate: rate };
 
-export const preferencesSchema: Schema<Preferences> = v.object(preferences);
+export const preferencesSchema: Schema<Preferences> = v.object({
+  ...preferences,
+  extraRate: v.optional(v.nullable(rate), null),
+  linesInclusive: v.optional(v.boolean(), false),
+});
 
 /** A preference is stored only once chosen, so a default can never hide a choice. */
 export type StoredSettings = License & Partial<Preferences>;
@@ -59,6 +64,8 @@ export type StoredSettings = License & Partial<Preferences>;
 export const settingsSchema: Schema<StoredSettings> = v.object({
   rounding: v.optional(preferences.rounding),
   defaultRate: v.optional(preferences.defaultRate),
+  extraRate: v.optional(v.nullable(rate)),
+  linesInclusive: v.optional(v.boolean()),
   firstLaunch: instantSchema,
   purchased: v.boolean(),
   purchaseToken: v.nullable(v.string()),
@@ -66,13 +73,15 @@ export const settingsSchema: Schema<StoredSettings> = v.object({
 
 export const taxLineSchema: Schema<TaxLine> = v.object({
   id,
-  rate: v.picklist(TAX_RATES),
+  rate: rate,
   amount: integerIn(-MAX_YEN, MAX_YEN),
   inclusive: v.boolean(),
+  quantity: v.optional(integerIn(1, MAX_YEN)),
 });
 
 const tokenSchema: Schema<Token> = v.object({
   type: v.picklist(["num", "op"]),
+  recalled: v.optional(v.picklist(REGISTERS)),
   // A bound on the characters keeps the longest row within one stored value.
   value: textWhere((text) => /^(?:[ !#-[\]-~]{1,64}|[^\0-\x1f\ud800-\udfff]{1,24})$/.test(text)),
 });
@@ -82,6 +91,7 @@ export const historyItemSchema: Schema<HistoryItem> = v.object({
   mode: v.picklist(HISTORY_MODES),
   tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKENS)),
   result: textWhere((text) => text.length <= 64 && isDecimalText(text)),
+  closedBy: v.optional(v.picklist(MEMORY_KEYS)),
   note: textUpTo(MAX_NOTE_LENGTH),
   saved: v.boolean(),
 });

@@ -1,5 +1,5 @@
 import { evaluate, type Fault, isFault } from "./calculator/evaluate";
-import { isOperator, num, readTaxStep, type Token } from "./calculator/tokens";
+import { isOperator, type MemoryKey, num, readTaxStep, type Token } from "./calculator/tokens";
 import { readNumber } from "./input/number";
 import { accept, andThen, type Problem, type Reading } from "./input/reading";
 import { readSignedTime } from "./input/time";
@@ -17,6 +17,8 @@ export interface HistoryItem extends Stamped {
   tokens: Token[];
   /** A decimal number. For a time it is the hours, to 2 places. */
   result: string;
+  /** Set when M+ or M− closed it. */
+  closedBy?: MemoryKey;
   note: string;
   saved: boolean;
 }

@@ -5,6 +5,10 @@ import { DEFAULT_RATE, type TaxRate } from "./tax/tax";
 export interface Preferences {
   rounding: Rounding;
   defaultRate: TaxRate;
+  /** A rate offered beside 8% and 10%. */
+  extraRate: TaxRate | null;
+  /** Whether the next line of Tax Totals includes its tax. */
+  linesInclusive: boolean;
 }
 
 /** The settings that belong to this device and never enter or leave it by backup. */
@@ -19,6 +23,8 @@ export type Settings = Preferences & License;
 export const DEFAULT_PREFERENCES: Preferences = {
   rounding: DEFAULT_ROUNDING,
   defaultRate: DEFAULT_RATE,
+  extraRate: null,
+  linesInclusive: false,
 };
 
 export function newLicense(now: number): License {

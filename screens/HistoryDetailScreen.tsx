@@ -60,7 +60,7 @@ export function HistoryDetailScreen({ route }: ScreenProps<"HistoryDetail">): Re
         <DeleteAction
           feature="change-history"
           title={t.history.deleteTitle}
-          describe={() => formulaSummary(item.tokens, t)}
+          describe={() => formulaSummary(item, t)}
           onDelete={remove}
         />
       }

@@ -10,11 +10,12 @@ import { AmountKeypad } from "@/components/taxTotals/AmountKeypad";
 import { Receipt } from "@/components/taxTotals/Receipt";
 import { useText } from "@/locales/TextProvider";
 import { allow } from "@/state/access";
-import { clearLines, refreshTaxLines, useTaxTotals } from "@/state/taxTotals";
+import { refreshTaxLines, useTaxLines } from "@/state/taxLines";
+import { clearLines } from "@/state/taxTotals";
 
 export function TaxTotalsScreen(): ReactElement {
   const t = useText();
-  const lines = useTaxTotals((state) => state.lines);
+  const lines = useTaxLines((state) => state.lines);
   const count = lines?.length ?? 0;
   useEffect(() => void refreshTaxLines(), []);
   const clear = async (): Promise<void> => {

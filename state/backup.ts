@@ -15,7 +15,7 @@ import { localDate } from "@/rules/time/calendar";
 import { db } from "./database";
 import { releaseRow } from "./historyLog";
 import { refreshSettings } from "./settings";
-import { refreshTaxLines } from "./taxTotals";
+import { refreshTaxLines } from "./taxLines";
 import { refreshHistory } from "./history";
 import { refreshPeople } from "./people";
 

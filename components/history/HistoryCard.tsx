@@ -30,7 +30,7 @@ export const HistoryCard = memo(function HistoryCard({
   const card = (
     <ListCard
       testID="history-row"
-      title={formulaSummary(item.tokens, t)}
+      title={formulaSummary(item, t)}
       detail={item.note}
       amount={resultText(item.mode, item.result)}
       trailing={

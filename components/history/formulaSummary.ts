@@ -1,9 +1,9 @@
 import type { Catalogue } from "@/locales/en";
 import { formulaText } from "@/rules/calculator/formula";
-import type { Token } from "@/rules/calculator/tokens";
+import type { HistoryItem } from "@/rules/history";
 
 /** The start of a formula, which is all that a card has room for. */
-export function formulaSummary(tokens: readonly Token[], t: Catalogue): string {
+export function formulaSummary({ tokens }: HistoryItem, t: Catalogue): string {
   const shown = tokens.slice(0, 40);
   return formulaText(shown, t.calculator.taxWords) + (shown.length < tokens.length ? " …" : "");
 }

@@ -7,14 +7,14 @@ import { Icon } from "@/components/base/Icon";
 import { dismissOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { useText } from "@/locales/TextProvider";
-import { refreshTaxLines, useTaxTotals } from "@/state/taxTotals";
+import { refreshTaxLines, useTaxLines } from "@/state/taxLines";
 
 import { PurchaseButtons } from "./PurchaseButtons";
 
 /** Lines entered during the trial can still be looked at. */
 function ViewLinesButton({ onPress }: { onPress: () => void }): ReactElement | null {
   const t = useText();
-  const hasLines = useTaxTotals(({ lines }) => Boolean(lines?.length));
+  const hasLines = useTaxLines(({ lines }) => Boolean(lines?.length));
   useEffect(() => void refreshTaxLines(), []);
   return hasLines ? <Button look="plain" label={t.purchase.viewLines} onPress={onPress} /> : null;
 }

@@ -15,14 +15,17 @@ export async function readUserData(
   now: number,
   progress: Progress,
 ): Promise<UserData> {
-  const { rounding, defaultRate } = { ...DEFAULT_PREFERENCES, ...(await storedSettings(db, now)) };
+  const { firstLaunch, purchased, purchaseToken, ...settings } = {
+    ...DEFAULT_PREFERENCES,
+    ...(await storedSettings(db, now)),
+  };
   return {
     persons: await storedPeople(db),
     entries: newestOfEach(await db.entries.everything(stage(progress, 0, 0.3))),
     history: newestOfEach(await db.history.everything(stage(progress, 0.3, 1))),
     holidays: await db.holidays.distinctRows(),
     taxLines: await db.taxLines.distinctRows(),
-    settings: { rounding, defaultRate },
+    settings,
   };
 }
 

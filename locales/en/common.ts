@@ -63,6 +63,7 @@ export const common = {
     "two-points": "There is more than one decimal point",
     "too-many-digits": "Too many digits: 12 at most in a number, 8 in a time",
     "not-whole": "Use whole yen",
+    "not-a-rate": "Type a whole percent from 0 to 99",
     negative: "This cannot be negative",
     zero: "This must be more than 0",
     "not-a-time": "Type a time, such as 845 or 8:45",

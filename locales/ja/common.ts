@@ -64,6 +64,7 @@ export const common: typeof english = {
     "two-points": "小数点が2つ以上あります",
     "too-many-digits": "桁が多すぎます（数は12桁、時間は8桁まで）",
     "not-whole": "1円単位で入力してください",
+    "not-a-rate": "0〜99の整数で入力してください",
     negative: "マイナスにはできません",
     zero: "0より大きい数を入力してください",
     "not-a-time": "845 または 8:45 のように入力してください",

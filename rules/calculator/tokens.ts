@@ -1,11 +1,20 @@
 import { type Rounding, ROUNDINGS } from "../number/rounding";
-import { TAX_RATES, type TaxRate } from "../tax/tax";
+import { type TaxRate } from "../tax/tax";
 
 /** One step of a formula, in the form that history stores. */
 export interface Token {
   type: "num" | "op";
   value: string;
+  /** Names a number that was recalled, not typed. */
+  recalled?: Register;
 }
+
+/** The keys that recall a total. */
+export const REGISTERS = ["gt", "mr"] as const;
+export type Register = (typeof REGISTERS)[number];
+
+export const MEMORY_KEYS = ["m-plus", "m-minus"] as const;
+export type MemoryKey = (typeof MEMORY_KEYS)[number];
 
 /** The most numbers and operations that one formula holds. */
 export const MAX_TOKENS = 5000;
@@ -43,11 +52,11 @@ export function taxToken({ key, rate, rounding, scope, shows }: TaxStep): Token 
   return op([key, rate, rounding, scope, shows].join(":"));
 }
 
-const TAX_TOKEN = /^(tax-in|tax-out):(\d+):(\w+):(total|item):(amount|tax)$/;
+const TAX_TOKEN = /^(tax-in|tax-out):(\d\d?):(\w+):(total|item):(amount|tax)$/;
 
 export function readTaxStep(value: string): TaxStep | null {
   const [, key, rateText, roundingText, scope, shows] = TAX_TOKEN.exec(value) ?? [];
-  const rate = TAX_RATES.find((known) => String(known) === rateText);
+  const rate = Number(rateText);
   const rounding = ROUNDINGS.find((known) => known === roundingText);
-  return rate && rounding ? ({ key, rate, rounding, scope, shows } as TaxStep) : null;
+  return rounding ? ({ key, rate, rounding, scope, shows } as TaxStep) : null;
 }

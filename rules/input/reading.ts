@@ -6,6 +6,7 @@ export type Problem =
   | "two-points"
   | "too-many-digits"
   | "not-whole"
+  | "not-a-rate"
   | "negative"
   | "zero"
   | "not-a-time"

@@ -1,6 +1,6 @@
 import { Decimal, sum } from "../number/decimal";
-import { type Rounding, roundToYen } from "../number/rounding";
-import { addTax, removeTax, TAX_RATES, type TaxRate, type TaxSplit } from "./tax";
+import { type Rounding } from "../number/rounding";
+import { addTax, invoiceTax, removeTax, TAX_RATES, type TaxRate, type TaxSplit } from "./tax";
 
 export interface TaxLine {
   id: string;
@@ -8,6 +8,8 @@ export interface TaxLine {
   /** Whole yen; negative for a discount. */
   amount: number;
   inclusive: boolean;
+  /** Set when the line was keyed as price × quantity. `amount` is still the whole line's. */
+  quantity?: number;
 }
 
 export const MAX_TAX_LINES = 1000;
@@ -30,14 +32,9 @@ function addUp(splits: readonly TaxSplit[]): TaxSplit {
 }
 
 function taxRoundedOnce(lines: readonly TaxLine[], rate: TaxRate, rounding: Rounding): Decimal {
-  // Over one common denominator, so that a single division decides the rounding.
-  const scaled = lines.map((line) =>
-    new Decimal(line.amount).times(line.inclusive ? 100 : 100 + rate),
-  );
-  const exact = sum(scaled)
-    .times(rate)
-    .div(100 * (100 + rate));
-  return roundToYen(exact, rounding);
+  const total = (inclusive: boolean): Decimal =>
+    sum(lines.filter((line) => line.inclusive === inclusive).map((line) => line.amount));
+  return invoiceTax(total(false), total(true), rate, rounding);
 }
 
 function totalRate(lines: readonly TaxLine[], rate: TaxRate, rounding: Rounding): RateTotal {

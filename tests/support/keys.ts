@@ -20,17 +20,14 @@ const WORDS = {
   C: "c",
   BS: "backspace",
   "+/-": "sign",
-  r8: "rate-8",
-  r10: "rate-10",
-  "@8": "add-8",
-  "@10": "add-10",
 };
 
-/** `12 * 00 in` as key names. Numbers are typed digit by digit. */
+/** `12 * 00 in` as key names. Numbers are typed digit by digit, `r8` is the switch and `@8` adds a line. */
 export function keysOf(script) {
-  return script
-    .split(" ")
-    .flatMap((word) => WORDS[word] ?? [...word].map((char) => (char === "." ? "point" : char)));
+  return script.split(" ").flatMap((word) => {
+    if (/^[r@]\d+$/.test(word)) return word.replace("r", "rate-").replace("@", "add-");
+    return WORDS[word] ?? [...word].map((char) => (char === "." ? "point" : char));
+  });
 }
 
 export function testIdsOf(script) {

@@ -30,7 +30,7 @@ export function historyItem(n, fields = {}) {
 }
 
 export function userData(fields = {}) {
-  const settings = { rounding: "nearest", defaultRate: 10 };
+  const settings = { rounding: "nearest", defaultRate: 10, extraRate: null, linesInclusive: false };
   return { persons: [], entries: [], history: [], holidays: [], taxLines: [], settings, ...fields };
 }
 
