@@ -8,14 +8,14 @@ export const MAX_CONTENT_WIDTH = 720;
 
 export const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-export interface Room {
+export interface WindowSize {
   width: number;
   height: number;
   /** The user's text size, as far as the keypad screens can follow it. */
   textScale: number;
 }
 
-export function useRoom(): Room {
+export function useWindowSize(): WindowSize {
   const { width, height, fontScale } = useWindowDimensions();
   const tablet = width >= 600 && height >= 700 ? 1.3 : 1;
   return {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 
-import { TABULAR, useRoom } from "@/theme/sizing";
+import { TABULAR, useWindowSize } from "@/theme/sizing";
 
 import { FitText } from "./FitText";
 
@@ -19,7 +19,7 @@ export function AccentCard({
   main: Figure;
   others?: readonly Figure[];
 }): ReactElement {
-  const { width, textScale } = useRoom();
+  const { width, textScale } = useWindowSize();
   return (
     <View className="gap-3 rounded-2xl bg-accent p-4">
       <View accessible>

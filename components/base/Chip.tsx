@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 import { FitText } from "./FitText";
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function Chip({ text, spoken, danger, width = 160 }: Props): ReactElement {
-  const { textScale } = useRoom();
+  const { textScale } = useWindowSize();
   return (
     <View accessible role="note" aria-label={spoken ?? text}>
       <FitText

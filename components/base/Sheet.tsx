@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { ScrollView, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 import { announce } from "./announce";
 import { Rise } from "./Rise";
@@ -10,7 +10,7 @@ import { Rise } from "./Rise";
 /** A panel that rises from the bottom edge. Pass it to `showOverlay`. */
 export function Sheet({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height } = useRoom();
+  const { width, height } = useWindowSize();
   useEffect(() => announce(title), [title]);
   return (
     <Rise>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 export interface DisplaySizes {
   /** The room for a line of text. */
@@ -14,7 +14,7 @@ export interface DisplaySizes {
 
 /** A short screen has no height to spare, so its display does not follow the text size far. */
 export function useDisplaySizes(): DisplaySizes {
-  const { width, height, textScale } = useRoom();
+  const { width, height, textScale } = useWindowSize();
   const isShort = height < 700;
   const scale = isShort ? Math.min(textScale, 1.1) : textScale;
   const line = (isShort ? 15 : 18) * scale;

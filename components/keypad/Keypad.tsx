@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { tick } from "@/device/haptics";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
-import { MIN_TARGET, useRoom } from "@/theme/sizing";
+import { MIN_TARGET, useWindowSize } from "@/theme/sizing";
 
 import type { KeyFace } from "./faces";
 import { type Cell, cellAt, cellsOf, type Grid, weightsOf } from "./grid";
@@ -31,7 +31,7 @@ export function Keypad<Name extends string>({
   onKey,
 }: Props<Name>): ReactElement {
   const t = useText();
-  const room = useRoom();
+  const room = useWindowSize();
   const [views] = useState(() => new Map<Name, View | null>());
   const cells = cellsOf(grid);
   const weights = weightsOf(grid);

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { FitText } from "@/components/base/FitText";
 import { type SegmentedProps, SEGMENTS } from "@/components/base/Segmented";
 import { tick } from "@/device/haptics";
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 import { activation } from "./activation";
 import { cellAt, cellsOf } from "./grid";
@@ -26,7 +26,7 @@ export function PadSwitch<T extends string | number>({
   nameOf,
   onChange,
 }: Props<T>): ReactElement {
-  const { textScale } = useRoom();
+  const { textScale } = useWindowSize();
   const choose = (option: T): Release => {
     onChange(option);
     tick();

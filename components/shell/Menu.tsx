@@ -7,7 +7,7 @@ import { LockMark } from "@/components/base/LockMark";
 import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { useLocked } from "@/state/access";
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 import { BAR_HEIGHT, type Destination, ICONS, MENU } from "./destinations";
 
@@ -45,7 +45,7 @@ function MenuItem({ destination, onOpen }: Props & { destination: Destination })
 /** The card of icon discs that the bottom bar's disc opens. */
 export function Menu({ onOpen }: Props): ReactElement {
   const t = useText();
-  const { width } = useRoom();
+  const { width } = useWindowSize();
   const insets = useSafeAreaInsets();
   const place = { width: Math.min(width - 16, 440), marginBottom: BAR_HEIGHT + insets.bottom + 8 };
   return (

@@ -7,7 +7,7 @@ import { useText } from "@/locales/TextProvider";
 import { withCommas } from "@/rules/number/format";
 import { amountText } from "@/rules/tax/amountEntry";
 import { chooseInclusive, useTaxTotals } from "@/state/taxTotals";
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 const BASES = ["exclusive", "inclusive"] as const;
 
@@ -28,7 +28,7 @@ function TypedAmount({ width }: { width: number }): ReactElement {
 /** The next line: whether it includes tax, and its amount as typed. */
 export function AmountBar(): ReactElement {
   const t = useText();
-  const { width } = useRoom();
+  const { width } = useWindowSize();
   const inclusive = useTaxTotals((state) => state.inclusive);
   const switchWidth = Math.min(width * 0.6, 280);
   return (

@@ -9,7 +9,7 @@ import { formatNumber } from "@/rules/number/format";
 import { TAX_RATES } from "@/rules/tax/tax";
 import type { TaxLine } from "@/rules/tax/totals";
 import { deleteLine } from "@/state/taxTotals";
-import { MIN_TARGET, useRoom } from "@/theme/sizing";
+import { MIN_TARGET, useWindowSize } from "@/theme/sizing";
 
 import { lineMark, lineName } from "./lineName";
 
@@ -22,7 +22,7 @@ export const LineCard = memo(function LineCard({
   position: number;
 }): ReactElement {
   const t = useText();
-  const { width, textScale } = useRoom();
+  const { width, textScale } = useWindowSize();
   const name = lineName(line, t);
   const remove = async (): Promise<void> => {
     if (await deleteLine(line.id)) toast({ text: t.common.deletedNamed(name) });

@@ -6,7 +6,7 @@ import { useText } from "@/locales/TextProvider";
 import { TAX_RATES, type TaxRate } from "@/rules/tax/tax";
 import { linesAt, type TaxLine, totalTaxLines } from "@/rules/tax/totals";
 import { useSettings } from "@/state/settings";
-import { useRoom } from "@/theme/sizing";
+import { useWindowSize } from "@/theme/sizing";
 
 import { LineCard } from "./LineCard";
 import { TotalsTable } from "./TotalsTable";
@@ -42,7 +42,7 @@ function LineList({
 export function Receipt({ lines }: { lines: readonly TaxLine[] }): ReactElement {
   const t = useText();
   const rounding = useSettings((settings) => settings.rounding);
-  const screenful = Math.ceil(useRoom().height / 2 / ROW_HEIGHT);
+  const screenful = Math.ceil(useWindowSize().height / 2 / ROW_HEIGHT);
   const [scrolledRows, setScrolledRows] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const isScrolled = useRef(false);

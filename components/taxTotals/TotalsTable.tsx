@@ -5,7 +5,7 @@ import { useText } from "@/locales/TextProvider";
 import { formatNumber } from "@/rules/number/format";
 import type { TaxSplit } from "@/rules/tax/tax";
 import type { TaxTotals } from "@/rules/tax/totals";
-import { fitFontSize, TABULAR, useRoom } from "@/theme/sizing";
+import { fitFontSize, TABULAR, useWindowSize } from "@/theme/sizing";
 
 const COLUMNS = ["preTax", "tax", "inclusive"] as const;
 const LABEL_WIDTH = 48;
@@ -55,7 +55,7 @@ function TotalsRow({ id, label, split, fontSize, isTotal }: RowProps): ReactElem
 /** Columns while the figures can be read in them; with huge sums or large text, a list. */
 export function TotalsTable({ totals }: { totals: TaxTotals }): ReactElement {
   const t = useText();
-  const { width, textScale } = useRoom();
+  const { width, textScale } = useWindowSize();
   const { fontScale } = useWindowDimensions();
   const cellWidth = (width - 58 - LABEL_WIDTH) / COLUMNS.length - 2;
   const figures = [...totals.byRate, totals.grand].flatMap((row) =>
