@@ -8,7 +8,7 @@ interface Parts {
 }
 
 function split(digits: string): Parts {
-  const sign = digits.startsWith("-") ? "-" : "";
+  const sign = digits.startsWith("-") ? "−" : "";
   const point = digits.includes(".") ? digits.indexOf(".") : digits.length;
   return { sign, whole: digits.slice(sign.length, point), fraction: digits.slice(point) };
 }
@@ -17,7 +17,7 @@ function thousands(whole: string): string {
   return whole.replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
-/** `-1234.50` as `-1,234.50`. */
+/** `-1234.50` as `−1,234.50`: a hyphen is too short to be seen as a sign. */
 export function withCommas(digits: string): string {
   const { sign, whole, fraction } = split(digits);
   return sign + thousands(whole) + fraction;
