@@ -10,7 +10,7 @@ import { collectionOf } from "../storage/keys";
 import { paginate, parsePage, type RowFormat } from "../storage/pageFormat";
 import { type NewPage, rewriteAll } from "../storage/rewrite";
 import { type Progress, stage } from "../storage/turns";
-import { readUserData } from "./export";
+import { readUserData } from "../userData";
 
 export type ImportMode = "replace" | "merge";
 
