@@ -12,7 +12,11 @@ export interface SegmentedProps<T> {
   onChange: (option: T) => void;
 }
 
-/** The look of a segmented control, shared with the switches that sit on a keypad screen. */
+/**
+ * The look of a segmented control, shared with the switches that sit on a keypad screen.
+ * A face must be `collapsable={false}`: Android drops the corner radius of a view that starts
+ * without a background and gains one later.
+ */
 export const SEGMENTS = {
   track: "flex-row rounded-xl bg-track",
   slot: "min-h-11 flex-1 p-0.5",
@@ -40,7 +44,7 @@ export function Segmented<T extends string | number>({
           onPress={() => onChange(option)}
           className={`${SEGMENTS.slot} active:opacity-60`}
         >
-          <View className={SEGMENTS.face(option === value)}>
+          <View collapsable={false} className={SEGMENTS.face(option === value)}>
             <Text
               maxFontSizeMultiplier={1.5}
               className={`text-sm ${SEGMENTS.text(option === value)}`}
