@@ -5,6 +5,9 @@ import { type Access, accessAt, type Feature, isLocked } from "@/rules/trial";
 
 import { useSettings } from "./settings";
 
+/** Until the stored settings are read, `firstLaunch` holds the time of this launch. */
+const THIS_LAUNCH = useSettings.getInitialState().firstLaunch;
+
 interface AccessState {
   /** As of the latest check. It drives the lock marks; `allow` decides from the clock itself. */
   access: Access;
@@ -32,4 +35,11 @@ export function allow(feature: Feature): boolean {
 
 export function useLocked(feature: Feature): boolean {
   return useAccess((state) => isLocked(feature, state.access));
+}
+
+/** The trial's days if it began with this launch of the app, and null on every later launch. */
+export function useNewTrialDays(): number | null {
+  const isFirstLaunch = useSettings(({ firstLaunch }) => firstLaunch >= THIS_LAUNCH);
+  const days = useAccess(({ access }) => (access.kind === "trial" ? access.daysLeft : null));
+  return isFirstLaunch ? days : null;
 }

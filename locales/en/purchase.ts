@@ -5,6 +5,8 @@ export const purchase = {
     title: "Unlock all features",
     section: "Trial and purchase",
     daysLeft: (days: number): string => `Trial: ${count(days, "day", "days")} left`,
+    trialTerms: (days: number): string =>
+      `Everything is free for ${count(days, "day", "days")}. Then GT, Constant, memory, the tools and editing records lock, and one payment unlocks them for good.`,
     expired: "The 30-day trial has ended",
     owned: "All features are unlocked",
     once: "Pay once, with no subscription, to unlock:",

@@ -5,6 +5,8 @@ export const purchase: typeof english = {
     title: "すべての機能を使う",
     section: "無料期間と購入",
     daysLeft: (days) => `無料期間 残り${days}日`,
+    trialTerms: (days) =>
+      `${days}日間はすべての機能を無料で使えます。\nその後はGT・定数・メモリー、各ツール、履歴と勤務記録の編集に購入（買い切り）が必要です。`,
     expired: "30日間の無料期間は終了しました",
     owned: "すべての機能を利用できます",
     once: "お支払いは1回だけです。次の機能が使えます。",
