@@ -16,8 +16,9 @@ import type { WorkEntry } from "@/rules/work/entry";
 import type { Holiday } from "@/rules/work/holiday";
 import { CLOSING_DAYS, type Person } from "@/rules/work/person";
 
-/** The records as they are stored and exported. Tightening one can lock users out of their data. */
-type Schema<T> = v.GenericSchema<unknown, T>;
+import { type Schema, schemaOf } from "./schemaOf";
+
+// The records as they are stored and exported. Tightening one can lock users out of their data.
 
 function textWhere(test: (text: string) => boolean): Schema<string> {
   return v.custom<string>((input) => typeof input === "string" && test(input));
@@ -52,75 +53,91 @@ const stamped = { id, createdAt: instantSchema, updatedAt: v.optional(instantSch
 
 const preferences = { rounding: v.picklist(ROUNDINGS), defaultRate: rate };
 
-export const preferencesSchema: Schema<Preferences> = v.object({
-  ...preferences,
-  extraRate: v.optional(v.nullable(rate), null),
-  linesInclusive: v.optional(v.boolean(), false),
-});
+export const preferencesSchema = schemaOf<Preferences>()(
+  v.object({
+    ...preferences,
+    extraRate: v.optional(v.nullable(rate), null),
+    linesInclusive: v.optional(v.boolean(), false),
+  }),
+);
 
 /** A preference is stored only once chosen, so a default can never hide a choice. */
 export type StoredSettings = License & Partial<Preferences>;
 
-export const settingsSchema: Schema<StoredSettings> = v.object({
-  rounding: v.optional(preferences.rounding),
-  defaultRate: v.optional(preferences.defaultRate),
-  extraRate: v.optional(v.nullable(rate)),
-  linesInclusive: v.optional(v.boolean()),
-  firstLaunch: instantSchema,
-  purchased: v.boolean(),
-  purchaseToken: v.nullable(v.string()),
-});
-
-export const taxLineSchema: Schema<TaxLine> = v.object({
-  id,
-  rate: rate,
-  amount: integerIn(-MAX_YEN, MAX_YEN),
-  inclusive: v.boolean(),
-  quantity: v.optional(integerIn(1, MAX_YEN)),
-});
-
-const tokenSchema: Schema<Token> = v.object({
-  type: v.picklist(["num", "op"]),
-  recalled: v.optional(v.picklist(REGISTERS)),
-  // A bound on the characters keeps the longest row within one stored value.
-  value: textWhere((text) => /^(?:[ !#-[\]-~]{1,64}|[^\0-\x1f\ud800-\udfff]{1,24})$/.test(text)),
-});
-
-export const historyItemSchema: Schema<HistoryItem> = v.object({
-  ...stamped,
-  mode: v.picklist(HISTORY_MODES),
-  tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKENS)),
-  result: textWhere((text) => text.length <= 64 && isDecimalText(text)),
-  closedBy: v.optional(v.picklist(MEMORY_KEYS)),
-  note: textUpTo(MAX_NOTE_LENGTH),
-  saved: v.boolean(),
-});
-
-export const personSchema: Schema<Person> = v.object({
-  ...stamped,
-  name: textUpTo(MAX_NAME_LENGTH, 1),
-  closingDay: v.picklist(CLOSING_DAYS),
-  wageRegular: v.nullable(yen),
-  wageWeekend: v.nullable(yen),
-  wageHoliday: v.nullable(yen),
-  transportPerDay: v.optional(yen, 0),
-});
-
-export const workEntrySchema: Schema<WorkEntry> = v.pipe(
+export const settingsSchema = schemaOf<StoredSettings>()(
   v.object({
-    ...stamped,
-    personId: id,
-    date,
-    inMin: clockTime,
-    outMin: clockTime,
-    breakMin: integerIn(0, MINUTES_A_DAY),
-    crossesMidnight: v.optional(v.boolean()),
+    rounding: v.optional(preferences.rounding),
+    defaultRate: v.optional(preferences.defaultRate),
+    extraRate: v.optional(v.nullable(rate)),
+    linesInclusive: v.optional(v.boolean()),
+    firstLaunch: instantSchema,
+    purchased: v.boolean(),
+    purchaseToken: v.nullable(v.string()),
   }),
-  v.forward(
-    v.check((entry) => workedMinutes(entry) >= 0),
-    ["breakMin"],
-  ),
-  v.transform((entry) => ({ ...entry, crossesMidnight: crossesMidnight(entry) })),
 );
 
-export const holidaySchema: Schema<Holiday> = v.object({ date, label: textUpTo(MAX_NOTE_LENGTH) });
+export const taxLineSchema = schemaOf<TaxLine>()(
+  v.object({
+    id,
+    rate,
+    amount: integerIn(-MAX_YEN, MAX_YEN),
+    inclusive: v.boolean(),
+    quantity: v.optional(integerIn(1, MAX_YEN)),
+  }),
+);
+
+const tokenSchema = schemaOf<Token>()(
+  v.object({
+    type: v.picklist(["num", "op"]),
+    recalled: v.optional(v.picklist(REGISTERS)),
+    // A bound on the characters keeps the longest row within one stored value.
+    value: textWhere((text) => /^(?:[ !#-[\]-~]{1,64}|[^\0-\x1f\ud800-\udfff]{1,24})$/.test(text)),
+  }),
+);
+
+export const historyItemSchema = schemaOf<HistoryItem>()(
+  v.object({
+    ...stamped,
+    mode: v.picklist(HISTORY_MODES),
+    tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKENS)),
+    result: textWhere((text) => text.length <= 64 && isDecimalText(text)),
+    closedBy: v.optional(v.picklist(MEMORY_KEYS)),
+    note: textUpTo(MAX_NOTE_LENGTH),
+    saved: v.boolean(),
+  }),
+);
+
+export const personSchema = schemaOf<Person>()(
+  v.object({
+    ...stamped,
+    name: textUpTo(MAX_NAME_LENGTH, 1),
+    closingDay: v.picklist(CLOSING_DAYS),
+    wageRegular: v.nullable(yen),
+    wageWeekend: v.nullable(yen),
+    wageHoliday: v.nullable(yen),
+    transportPerDay: v.optional(yen, 0),
+  }),
+);
+
+export const workEntrySchema = schemaOf<WorkEntry>()(
+  v.pipe(
+    v.object({
+      ...stamped,
+      personId: id,
+      date,
+      inMin: clockTime,
+      outMin: clockTime,
+      breakMin: integerIn(0, MINUTES_A_DAY),
+      crossesMidnight: v.optional(v.boolean()),
+    }),
+    v.forward(
+      v.check((entry) => workedMinutes(entry) >= 0),
+      ["breakMin"],
+    ),
+    v.transform((entry) => ({ ...entry, crossesMidnight: crossesMidnight(entry) })),
+  ),
+);
+
+export const holidaySchema = schemaOf<Holiday>()(
+  v.object({ date, label: textUpTo(MAX_NOTE_LENGTH) }),
+);
