@@ -88,6 +88,33 @@ describe("Android", () => {
     );
   });
 
+  test("has R8 shrink, obfuscate and optimise a release", () => {
+    const gradle = text("android/app/build.gradle");
+    for (const property of ["enableMinify", "enableShrinkResources"]) {
+      const name = `android.${property}InReleaseBuilds`;
+      expect(text("android/gradle.properties").split(/\r?\n/)).toContain(`${name}=true`);
+      expect(gradle).toContain(`findProperty('${name}')`);
+    }
+    expect(gradle.match(/proguard-android[\w-]*\.txt/g)).toEqual(["proguard-android-optimize.txt"]);
+  });
+
+  test("keeps R8 off the classes that pass options to the share sheet and the picker", () => {
+    expect(text("android/app/proguard-rules.pro")).toContain(
+      "-keep class expo.modules.kotlin.records.** { *; }",
+    );
+    expect(
+      text(
+        "node_modules/expo-sharing/android/src/main/java/expo/modules/sharing/SharingOptions.kt",
+      ),
+    ).toContain("import expo.modules.kotlin.records.Field");
+  });
+
+  test("leaves a payment sheet open when the user comes back from a bank app", () => {
+    expect(xml(MANIFEST).match(/android:launchMode="\w+"/g)).toEqual([
+      'android:launchMode="singleTop"',
+    ]);
+  });
+
   test("asks only for the network and billing, libraries included", () => {
     expect(permissions([MANIFEST, ...libraryManifests()])).toEqual([
       "android.permission.ACCESS_NETWORK_STATE",
@@ -125,6 +152,15 @@ describe("iOS", () => {
       xml(`${IOS}/Info.plist`),
     );
     expect(declared?.[1]).toContain(`<string>${language}</string>`);
+  });
+
+  test("starts React Native from a scene, not from the app delegate", () => {
+    const delegate = /UISceneDelegateClassName<\/key><string>(\w+)</.exec(xml(`${IOS}/Info.plist`));
+    expect(text("node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift")).toContain(
+      `@objc(${delegate?.[1]})`,
+    );
+    expect(text(`${IOS}/AppDelegate.swift`)).toContain("ExpoReactNativeFactoryProvider");
+    expect(text(`${IOS}/AppDelegate.swift`)).not.toMatch(/UIWindow\(frame|startReactNative/);
   });
 
   test("keeps AsyncStorage out of backups through the key that it reads", () => {
