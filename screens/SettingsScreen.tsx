@@ -5,6 +5,7 @@ import { SCROLL_CONTENT } from "@/components/base/Form";
 import { Group } from "@/components/base/Group";
 import { ActionRow } from "@/components/base/Rows";
 import { BackupGroup } from "@/components/settings/BackupGroup";
+import { PrivacyGroup } from "@/components/settings/PrivacyGroup";
 import { PurchaseGroup } from "@/components/settings/PurchaseGroup";
 import { TaxGroup } from "@/components/settings/TaxGroup";
 import { Page } from "@/components/shell/Page";
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
         </Group>
         <BackupGroup />
         <PurchaseGroup />
+        <PrivacyGroup />
       </ScrollView>
     </Page>
   );

@@ -37,6 +37,10 @@ export function useLocked(feature: Feature): boolean {
   return useAccess((state) => isLocked(feature, state.access));
 }
 
+export function useOwned(): boolean {
+  return useAccess(({ access }) => access.kind === "purchased");
+}
+
 /** The trial's days if it began with this launch of the app, and null on every later launch. */
 export function useNewTrialDays(): number | null {
   const isFirstLaunch = useSettings(({ firstLaunch }) => firstLaunch >= THIS_LAUNCH);

@@ -7,6 +7,8 @@ import { Icon } from "@/components/base/Icon";
 import { dismissOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { useText } from "@/locales/TextProvider";
+import { useOwned } from "@/state/access";
+import { refreshPrice } from "@/state/purchase";
 import { refreshTaxLines, useTaxLines } from "@/state/taxLines";
 
 import { PurchaseButtons } from "./PurchaseButtons";
@@ -19,11 +21,13 @@ function ViewLinesButton({ onPress }: { onPress: () => void }): ReactElement | n
   return hasLines ? <Button look="plain" label={t.purchase.viewLines} onPress={onPress} /> : null;
 }
 
-export function PurchaseSheet({ onViewLines }: { onViewLines?: () => void }): ReactElement {
+function Offer(): ReactElement {
   const t = useText();
+  useEffect(() => void refreshPrice(), []);
   return (
-    <Sheet title={t.purchase.title}>
+    <>
       <View className="gap-2 px-1">
+        <Text className="text-sm font-bold text-ink">{t.purchase.expired}</Text>
         <Text className="text-sm text-ink">{t.purchase.once}</Text>
         {t.purchase.features.map((feature) => (
           <View key={feature} className="flex-row gap-2">
@@ -33,8 +37,19 @@ export function PurchaseSheet({ onViewLines }: { onViewLines?: () => void }): Re
         ))}
       </View>
       <Caption>{t.purchase.staysFree}</Caption>
+    </>
+  );
+}
+
+/** Opens only after the trial, when a locked feature is asked for. */
+export function PurchaseSheet({ onViewLines }: { onViewLines?: () => void }): ReactElement {
+  const t = useText();
+  const owned = useOwned();
+  return (
+    <Sheet title={owned ? t.purchase.owned : t.purchase.title}>
+      {!owned && <Offer />}
       <PurchaseButtons />
-      {onViewLines && <ViewLinesButton onPress={onViewLines} />}
+      {!owned && onViewLines && <ViewLinesButton onPress={onViewLines} />}
       <Button look="plain" label={t.common.close} onPress={dismissOverlay} />
     </Sheet>
   );

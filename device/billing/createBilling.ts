@@ -1,9 +1,14 @@
 import type { NativeStore, StoreReply, StoreTransaction, Subscription } from "./nativeStore";
 import { connectionStatusOf, statusOf, type StoreStatus } from "./storeCodes";
 import type { Billing, PurchaseOutcome, RestoreOutcome } from "./types";
+import { within } from "./within";
 
 /** The one non-consumable product, under the same id in both stores. */
 export const PRODUCT_ID = "full_unlock";
+
+const QUERY_LIMIT_MS = 15_000;
+/** A sync waits for the user to sign in. */
+const SYNC_LIMIT_MS = 120_000;
 
 /** After the last of these, the query on the next resume or launch starts over. */
 const FINISH_RETRY_DELAYS_MS = [2_000, 10_000, 60_000];
@@ -18,17 +23,22 @@ export interface BillingDevice {
 interface Answer {
   status: StoreStatus;
   transactions: StoreTransaction[];
+  price?: string;
 }
+
+const NO_ANSWER: Answer = { status: "no-answer", transactions: [] };
 
 /** "none": the store answered, and the account does not hold the product. */
 type Holding = PurchaseOutcome | "none";
 
 export function createBilling({ store, isOnline, onResume }: BillingDevice): Billing {
   // When the connection cannot be read, the store gets to say whether it is reachable.
-  const isAvailable = (): Promise<boolean> => isOnline().catch(() => true);
+  const isAvailable = (): Promise<boolean> =>
+    within(QUERY_LIMIT_MS, isOnline(), true).catch(() => true);
   if (store) return { isAvailable, ...sellThrough(store, onResume) };
   return {
     isAvailable,
+    price: async () => null,
     purchase: async () => "no-store",
     restore: async () => "no-store",
     watch: () => () => {},
@@ -45,13 +55,17 @@ function sellThrough(
   const granted = new Set<string>();
   let openPurchase: Promise<PurchaseOutcome> | null = null;
 
-  async function ask(call: () => Promise<StoreReply>): Promise<Answer> {
+  async function waitFor(call: () => Promise<StoreReply>): Promise<Answer> {
     try {
       const connection = store.connect ? connectionStatusOf((await store.connect()).code) : "ok";
       return connection === "ok" ? read(await call()) : { status: connection, transactions: [] };
     } catch {
       return { status: "failed", transactions: [] };
     }
+  }
+
+  function ask(call: () => Promise<StoreReply>, limitMs = QUERY_LIMIT_MS): Promise<Answer> {
+    return within(limitMs, waitFor(call), NO_ANSWER);
   }
 
   /** Google Play refunds a purchase that stays unacknowledged for three days. */
@@ -77,8 +91,14 @@ function sellThrough(
     return accept(await ask(() => store.owned()));
   }
 
+  function findProduct(): Promise<Answer> {
+    return ask(() => store.findProduct(PRODUCT_ID));
+  }
+
+  /** The look-up has a time limit. The payment has none: the user may be in a bank app. */
   async function purchase(): Promise<PurchaseOutcome> {
-    const sold = accept(await ask(() => store.purchase(PRODUCT_ID)));
+    const found = await findProduct();
+    const sold = accept(found.status === "ok" ? await waitFor(() => store.purchase()) : found);
     const holding = sold === "none" ? await query() : sold;
     if (holding === "none") return "failed";
     if (isPurchased(holding)) granted.add(holding.token);
@@ -89,8 +109,8 @@ function sellThrough(
   async function queryOrSync(): Promise<Holding> {
     const known = await query();
     const sync = store.sync?.bind(store);
-    if (isPurchased(known) || !sync) return known;
-    const synced = accept(await ask(sync));
+    if (isPurchased(known) || known === "no-answer" || !sync) return known;
+    const synced = accept(await ask(sync, SYNC_LIMIT_MS));
     return synced === "none" ? query() : synced;
   }
 
@@ -122,6 +142,7 @@ function sellThrough(
   }
 
   return {
+    price: async () => (await findProduct()).price ?? null,
     // A second tap joins the payment sheet that is already open.
     purchase: () => (openPurchase ??= purchase().finally(() => (openPurchase = null))),
     restore,
@@ -129,9 +150,10 @@ function sellThrough(
   };
 }
 
-function read({ code, transactions }: StoreReply): Answer {
+function read({ code, transactions, price }: StoreReply): Answer {
   return {
     status: statusOf(code),
+    price,
     transactions: transactions.filter(({ productIds }) => productIds.includes(PRODUCT_ID)),
   };
 }

@@ -4,8 +4,10 @@ export interface NativeStore {
   connect?(): Promise<StoreReply>;
   /** App Store only: downloads the account's purchases again. Prompts for sign-in. */
   sync?(): Promise<StoreReply>;
-  /** Shows the store's payment sheet and resolves when it closes. */
-  purchase(productId: string): Promise<StoreReply>;
+  /** Looks the product up, answers with its price, and keeps it for `purchase`. */
+  findProduct(productId: string): Promise<StoreReply>;
+  /** Shows the store's payment sheet for the product found last, and resolves when it closes. */
+  purchase(): Promise<StoreReply>;
   /** What the store's records on this device say the account holds. Never prompts. */
   owned(): Promise<StoreReply>;
   /** Finishes (App Store) or acknowledges (Google Play) a transaction. */
@@ -18,6 +20,8 @@ export interface StoreReply {
   /** Google Play's BillingResponseCode, or the name of a StoreKit result or error. */
   code: number | string;
   transactions: StoreTransaction[];
+  /** From `findProduct` only: the localised price. */
+  price?: string;
 }
 
 export interface StoreTransaction {

@@ -51,7 +51,14 @@ function listeners<Args extends unknown[]>() {
 function setUp(platform: Platform) {
   const ok = platform === "Google Play" ? PLAY.OK : "success";
   const call = () => jest.fn<Promise<StoreReply>, unknown[]>().mockResolvedValue(reply(ok));
-  const native = { connect: call(), sync: call(), purchase: call(), owned: call(), finish: call() };
+  const native = {
+    connect: call(),
+    sync: call(),
+    findProduct: call(),
+    purchase: call(),
+    owned: call(),
+    finish: call(),
+  };
   const updates = listeners<[StoreReply]>();
   const resumes = listeners<[]>();
   const { connect, sync, ...shared } = native;
@@ -64,6 +71,8 @@ function setUp(platform: Platform) {
   return { billing, native, ok, updates, resumes, onPurchased: jest.fn() };
 }
 
+const NEVER = new Promise<never>(() => {});
+const after = (ms, value) => new Promise<StoreReply>((resolve) => setTimeout(resolve, ms, value));
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(() => void jest.useFakeTimers());
@@ -81,6 +90,16 @@ describe("without a store", () => {
     expect(await storeless(() => Promise.reject(new Error("unreadable"))).isAvailable()).toBe(true);
   });
 
+  test("a connection check that hangs does not block the purchase", async () => {
+    const available = storeless(() => NEVER).isAvailable();
+    await jest.runAllTimersAsync();
+    expect(await available).toBe(true);
+  });
+
+  test("there is no price", async () => {
+    expect(await storeless(async () => true).price()).toBeNull();
+  });
+
   test("purchase and restore say so, and watch listens to nothing", async () => {
     const onResume = jest.fn();
     const billing = storeless(async () => true, onResume);
@@ -96,8 +115,45 @@ describe.each<Platform>(["Google Play", "App Store"])("%s", (platform) => {
     native.purchase.mockResolvedValue(reply(ok, {}));
     expect(await billing.purchase()).toEqual(PURCHASED);
     await settle();
-    expect(native.purchase.mock.calls).toEqual([[PRODUCT_ID]]);
+    expect(native.findProduct.mock.calls).toEqual([[PRODUCT_ID]]);
     expect(native.finish.mock.calls).toEqual([[TOKEN]]);
+  });
+
+  test("the price is the store's own text, and null when the store fails or hangs", async () => {
+    const { billing, native, ok } = setUp(platform);
+    native.findProduct
+      .mockResolvedValueOnce({ ...reply(ok), price: "1.234,50 €" })
+      .mockRejectedValueOnce(new Error("native"))
+      .mockReturnValueOnce(NEVER);
+    const prices = Promise.all([billing.price(), billing.price(), billing.price()]);
+    await jest.runAllTimersAsync();
+    expect(await prices).toEqual(["1.234,50 €", null, null]);
+  });
+
+  test("a look-up that answers after its limit opens no payment sheet", async () => {
+    const { billing, native, ok } = setUp(platform);
+    native.findProduct.mockReturnValue(after(15_001, reply(ok)));
+    const outcome = billing.purchase();
+    await jest.runAllTimersAsync();
+    expect(await outcome).toBe("no-answer");
+    expect(native.purchase).not.toHaveBeenCalled();
+  });
+
+  test("a payment has no time limit", async () => {
+    const { billing, native, ok } = setUp(platform);
+    native.purchase.mockReturnValue(after(86_400_000, reply(ok, {})));
+    const outcome = billing.purchase();
+    await jest.runAllTimersAsync();
+    expect(await outcome).toEqual(PURCHASED);
+  });
+
+  test("an acknowledgement that hangs is tried again", async () => {
+    const { billing, native, ok } = setUp(platform);
+    native.purchase.mockResolvedValue(reply(ok, {}));
+    native.finish.mockReturnValueOnce(NEVER);
+    expect(await billing.purchase()).toEqual(PURCHASED);
+    await jest.runAllTimersAsync();
+    expect(native.finish).toHaveBeenCalledTimes(2);
   });
 
   test.each<[string, Partial<StoreTransaction>, string]>([
@@ -303,6 +359,17 @@ describe("App Store only", () => {
     const { billing, native } = setUp("App Store");
     native.sync.mockResolvedValue(reply(code));
     expect(await billing.restore()).toBe(outcome);
+  });
+
+  test.each([
+    [119_000, NOTHING],
+    [121_000, "no-answer"],
+  ])("a sign-in has two minutes: after %d ms, restore gives %j", async (ms, outcome) => {
+    const { billing, native, ok } = setUp("App Store");
+    native.sync.mockReturnValue(after(ms, reply(ok)));
+    const restored = billing.restore();
+    await jest.runAllTimersAsync();
+    expect(await restored).toEqual(outcome);
   });
 
   test("a refund is finished and not granted", async () => {

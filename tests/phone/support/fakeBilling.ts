@@ -5,6 +5,7 @@ export function fakeBilling({ online = true, purchase = "failed", restore = "fai
   const watchers = new Set();
   return {
     isAvailable: later(online),
+    price: later(null),
     purchase: later(purchase),
     restore: later(restore),
     watch(watcher) {
