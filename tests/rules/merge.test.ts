@@ -1,6 +1,6 @@
-import { mergeData } from "@/rules/merge";
+import { lossesOnReplace, mergeData, namesakesAfterMerge } from "@/rules/merge";
 
-import { entry, person, userData } from "../support/records";
+import { entry, historyItem, person, userData } from "../support/records";
 
 const [EARLY, LATE] = ["2027-01-01T09:00:00+09:00", "2027-01-01T01:00:00Z"];
 
@@ -39,4 +39,60 @@ test("Merge matches holidays by date and keeps the device's settings", () => {
   );
   expect(merged.holidays.map((day) => day.label)).toEqual(["mine", "new"]);
   expect(merged.settings).toEqual(device.settings);
+});
+
+test("Merge keeps a shift that differs only in its break", () => {
+  const shift = (id, breakMin) =>
+    userData({ entries: [entry("2027-01-04", "9:00", "17:00", breakMin, { id })] });
+  const { entries } = mergeData(shift("mine", 60), shift("theirs", 45));
+  expect(entries.map((row) => row.breakMin)).toEqual([60, 45]);
+});
+
+const line = (id) => ({ id, rate: 8, amount: 100, inclusive: false });
+
+test("Merge keeps the device's open receipt, and takes the file's only where there is none", () => {
+  const [mine, theirs] = [[line("mine")], [line("theirs")]];
+  const after = (taxLines) => mergeData(userData({ taxLines }), userData({ taxLines: theirs }));
+  expect([after(mine).taxLines, after([]).taxLines]).toEqual([mine, theirs]);
+});
+
+test("namesakes are found however the name is spaced, and by the name that Merge leaves", () => {
+  const device = [
+    person("a", { name: "山田 太郎" }),
+    person("b", { name: "Same record" }),
+    person("c", { name: "Old name" }),
+    person("d", { name: "ｻﾄｳ" }),
+  ];
+  const file = [
+    person("x", { name: "山田\u3000太郎" }),
+    person("b", { name: "Same record" }),
+    person("c", { name: "New name", updatedAt: "2027-02-01T00:00:00Z" }),
+    person("y", { name: "Old name" }),
+    person("z", { name: "サトウ" }),
+  ];
+  expect(namesakesAfterMerge(device, file)).toEqual(["山田 太郎", "ｻﾄｳ"]);
+});
+
+test("Replace loses the records that the file lacks, and the edits made since", () => {
+  const holiday = (date) => ({ date, label: "" });
+  const device = userData({
+    persons: [
+      person("edited", { updatedAt: LATE }),
+      person("same", { updatedAt: LATE }),
+      person("gone"),
+    ],
+    entries: [entry("2027-01-04", "9:00", "17:00"), entry("2027-01-05", "9:00", "17:00")],
+    history: [historyItem(1, { updatedAt: EARLY })],
+    holidays: [holiday("2027-01-01"), holiday("2027-01-11")],
+    taxLines: [line("mine")],
+  });
+  const file = userData({
+    persons: [person("edited"), person("same", { updatedAt: LATE }), person("new")],
+    history: [historyItem(1, { updatedAt: LATE })],
+    holidays: [holiday("2027-01-01")],
+  });
+  expect(lossesOnReplace(device, file)).toEqual({
+    removed: { persons: 1, entries: 2, history: 0, holidays: 1, taxLines: 1 },
+    reverted: 1,
+  });
 });
