@@ -1,101 +1,113 @@
 import { create } from "zustand";
 
-import { exportBackup } from "@/data/backup/export";
-import { type BackupProblem, isOverLimit } from "@/data/backup/format";
+import { writeBackup, type WrittenBackup } from "@/data/backup/export";
+import type { BackupProblem } from "@/data/backup/format";
 import { importBackup, type ImportMode } from "@/data/backup/import";
-import { parseBackup, type ParsedBackup } from "@/data/backup/parse";
-import type { CollectionName } from "@/data/storage/keys";
-import { nextTurn, type Progress } from "@/data/storage/turns";
+import { readBackup } from "@/data/backup/parse";
+import { type ImportPreview, previewImport } from "@/data/backup/preview";
+import { inTurn, nextTurn, type Progress, stage } from "@/data/storage/turns";
 import { pickFile } from "@/device/files/pick";
-import { share } from "@/device/files/share";
-import type { ShareOutcome } from "@/device/files/types";
-import type { UserData } from "@/rules/merge";
+import { shareFile } from "@/device/files/share";
+import type { PickedFile, ShareOutcome } from "@/device/files/types";
 import { localDate } from "@/rules/time/calendar";
 
 import { db } from "./database";
+import { refreshHistory } from "./history";
 import { releaseRow } from "./historyLog";
+import { refreshPeople } from "./people";
 import { refreshSettings } from "./settings";
 import { refreshTaxLines } from "./taxLines";
-import { refreshHistory } from "./history";
-import { refreshPeople } from "./people";
 
 export type BackupOutcome =
-  | { kind: "exported"; shared: ShareOutcome; lacks: CollectionName[]; tooLarge: boolean }
+  | ({ kind: "offered" } & WrittenBackup)
   | { kind: "refused"; problem: BackupProblem }
-  | { kind: ImportMode | "import-failed" };
+  | { kind: "imported"; mode: ImportMode; namesakes: string[] }
+  | { kind: Exclude<ShareOutcome, "offered"> | "no-picker" | "import-failed" };
 
 type Task = "exporting" | "checking" | "importing";
 
 interface BackupState {
-  busy: boolean;
   working: { task: Task; fraction: number } | null;
+  /** A checked file that waits for the choice between Merge and Replace. */
+  preview: ImportPreview | null;
   outcome: BackupOutcome | null;
 }
 
-export const useBackup = create<BackupState>(() => ({ busy: false, working: null, outcome: null }));
+const IDLE: BackupState = { working: null, preview: null, outcome: null };
 
-async function withProgress<T>(task: Task, work: (progress: Progress) => Promise<T>): Promise<T> {
-  const progress: Progress = (fraction) => useBackup.setState({ working: { task, fraction } });
-  progress(0);
-  await nextTurn();
-  return work(progress).finally(() => useBackup.setState({ working: null }));
-}
+export const useBackup = create<BackupState>(() => IDLE);
 
-/** Runs one backup job at a time. `failure` is its outcome if it throws. */
-async function run(
-  job: () => Promise<BackupOutcome | null>,
+const afterOthers = inTurn();
+
+/** Runs one job at a time, behind a progress bar. `failure` is its outcome if it throws. */
+function run(
+  task: Task,
+  job: (progress: Progress) => Promise<Partial<BackupState>>,
   failure: BackupOutcome,
 ): Promise<void> {
-  if (useBackup.getState().busy) return;
-  useBackup.setState({ busy: true, outcome: null });
-  useBackup.setState({ outcome: await job().catch(() => failure), busy: false });
+  return afterOthers(async () => {
+    const progress: Progress = (fraction) =>
+      useBackup.setState({ ...IDLE, working: { task, fraction } });
+    progress(0);
+    await nextTurn();
+    useBackup.setState({ ...IDLE, ...(await job(progress).catch(() => ({ outcome: failure }))) });
+  });
 }
 
 export function exportEverything(): Promise<void> {
   return run(
-    async () => {
-      const { text, lacks } = await withProgress("exporting", (progress) =>
-        exportBackup(db, Date.now(), progress),
-      );
-      const name = `business-calculator-${localDate(Date.now())}`;
-      const shared = await share({ name, kind: "json", text });
-      return { kind: "exported", shared, lacks, tooLarge: isOverLimit(text.length) };
+    "exporting",
+    async (progress) => {
+      let written: WrittenBackup = { bytes: 0, lacks: [] };
+      const shared = await shareFile({
+        name: `business-calculator-${localDate(Date.now())}`,
+        kind: "json",
+        fill: async (append) => {
+          written = await writeBackup(db, Date.now(), progress, append);
+        },
+      });
+      return { outcome: shared === "offered" ? { kind: shared, ...written } : { kind: shared } };
     },
-    { kind: "exported", shared: "failed", lacks: [], tooLarge: false },
+    { kind: "failed" },
   );
 }
 
-/** Null when the picker was cancelled. The size is checked before anything is read. */
-async function readPicked(): Promise<ParsedBackup | null> {
-  try {
-    const file = await pickFile();
-    if (!file) return null;
-    if (isOverLimit(file.bytes)) return { problem: { kind: "too-large" } };
-    return await withProgress("checking", async (progress) =>
-      parseBackup(await file.text(), progress),
-    );
-  } catch {
-    return { problem: { kind: "unreadable-file" } };
-  }
+function check(picked: PickedFile): Promise<void> {
+  return run(
+    "checking",
+    async (progress) => {
+      const file = await readBackup(picked, stage(progress, 0, 0.7)).finally(picked.discard);
+      if ("problem" in file) return { outcome: { kind: "refused", problem: file.problem } };
+      return { preview: await previewImport(db, file, Date.now(), stage(progress, 0.7, 1)) };
+    },
+    { kind: "refused", problem: { kind: "unreadable-file" } },
+  );
 }
 
-/** `choose` is asked only once the whole file has proved valid. */
-export function importFromFile(
-  choose: (data: UserData) => Promise<ImportMode | null>,
+/** Nothing is held while the picker is open, so one that never answers blocks nothing. */
+export function pickBackup(): Promise<void> {
+  return pickFile().then(
+    (picked) => (picked ? check(picked) : useBackup.setState({ outcome: null })),
+    () => useBackup.setState({ outcome: { kind: "no-picker" } }),
+  );
+}
+
+export function cancelImport(): void {
+  useBackup.setState({ preview: null });
+}
+
+export function importPreviewed(
+  { file, namesakes }: ImportPreview,
+  mode: ImportMode,
 ): Promise<void> {
   return run(
-    async () => {
-      const parsed = await readPicked();
-      if (!parsed) return null;
-      if ("problem" in parsed) return { kind: "refused", problem: parsed.problem };
-      const mode = await choose(parsed.data);
-      if (!mode) return null;
+    "importing",
+    async (progress) => {
       releaseRow();
-      const imported = await withProgress("importing", (progress) =>
-        importBackup(db, parsed.data, mode, Date.now(), progress),
-      );
+      const imported = await importBackup(db, file.data, mode, Date.now(), progress);
       await Promise.all([refreshSettings(), refreshTaxLines(), refreshHistory(), refreshPeople()]);
-      return { kind: imported ? mode : "import-failed" };
+      if (!imported) return { outcome: { kind: "import-failed" } };
+      return { outcome: { kind: "imported", mode, namesakes: mode === "merge" ? namesakes : [] } };
     },
     { kind: "import-failed" },
   );

@@ -5,8 +5,8 @@ import { ButtonBar } from "@/components/base/Form";
 import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { entriesCsv } from "@/data/csv";
-import { share } from "@/device/files/share";
-import type { OutgoingFile } from "@/device/files/types";
+import { shareFile, shareMessage } from "@/device/files/share";
+import type { ShareOutcome } from "@/device/files/types";
 import { useText } from "@/locales/TextProvider";
 import { fileSafe } from "@/rules/fileName";
 import type { PeriodView } from "@/state/period";
@@ -23,9 +23,14 @@ export function ExportButtons({
   const t = useText();
   const once = useSingleTap();
   const { person, month, hours } = view;
-  const send = (kind: OutgoingFile["kind"], text: string): Promise<void> =>
+  const name = `${month}_${fileSafe(person.name)}`;
+  const shareCsv = (): Promise<ShareOutcome> => {
+    const text = entriesCsv(t.summary.csvHeader, person.name, hours.rows);
+    return shareFile({ name, kind: "csv", fill: (append) => append(text) });
+  };
+  const send = (share: () => Promise<ShareOutcome>): Promise<void> =>
     once(async () => {
-      const outcome = await share({ name: `${month}_${fileSafe(person.name)}`, kind, text });
+      const outcome = await share();
       if (outcome !== "offered") toast({ text: t.sharing[outcome], danger: true });
     });
   const disabled = hours.rows.length === 0;
@@ -36,14 +41,9 @@ export function ExportButtons({
         look="soft"
         label={t.summary.shareText}
         disabled={disabled}
-        onPress={() => send("txt", shareText(view, words, t))}
+        onPress={() => send(() => shareMessage(name, shareText(view, words, t)))}
       />
-      <Button
-        grow
-        label={t.summary.saveCsv}
-        disabled={disabled}
-        onPress={() => send("csv", entriesCsv(t.summary.csvHeader, person.name, hours.rows))}
-      />
+      <Button grow label={t.summary.saveCsv} disabled={disabled} onPress={() => send(shareCsv)} />
     </ButtonBar>
   );
 }

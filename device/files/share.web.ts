@@ -1,11 +1,21 @@
 import { MIME_TYPES, type OutgoingFile, type ShareOutcome } from "./types";
 
 /** A browser has no share sheet for files, so it downloads. */
-export async function share({ name, kind, text }: OutgoingFile): Promise<ShareOutcome> {
+function download(name: string, pieces: BlobPart[], type: string): ShareOutcome {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: MIME_TYPES[kind] }));
-  link.download = `${name}.${kind}`;
+  link.href = URL.createObjectURL(new Blob(pieces, { type }));
+  link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
   return "offered";
+}
+
+export async function shareMessage(title: string, message: string): Promise<ShareOutcome> {
+  return download(`${title}.txt`, [message], "text/plain");
+}
+
+export async function shareFile({ name, kind, fill }: OutgoingFile): Promise<ShareOutcome> {
+  const pieces: string[] = [];
+  await fill((text) => pieces.push(text));
+  return download(`${name}.${kind}`, pieces, MIME_TYPES[kind]);
 }

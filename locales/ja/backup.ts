@@ -3,7 +3,7 @@ import type { backup as english } from "../en/backup";
 export const backup: typeof english = {
   sharing: {
     unavailable: "この端末では共有を利用できません",
-    failed: "共有できませんでした。空き容量を確認して、もう一度お試しください。",
+    failed: "共有できませんでした。空き容量を確認してやり直すか、アプリを再起動してください。",
   },
   backup: {
     title: "バックアップ",
@@ -15,28 +15,47 @@ export const backup: typeof english = {
       checking: "ファイルを確認しています…",
       importing: "読み込んでいます…",
     },
-    chooseTitle: "このバックアップを読み込みますか？",
-    contents: (people, entries, rows) => `スタッフ${people}人・勤務記録${entries}件・履歴${rows}件`,
-    addsLines: (lines) =>
-      `税率別合計の明細も${lines}件あります。統合すると、いまの明細に加わります。`,
-    chooseHint:
-      "統合すると、この端末のデータに追加します。置き換えると、この端末のデータは消えます。",
+    chooseTitle: "バックアップの読み込み",
+    exportedAt: (day, time) => `${day}${time}`,
+    counts: {
+      persons: (count) => `スタッフ${count}人`,
+      entries: (count) => `勤務記録${count}件`,
+      history: (count) => `履歴${count}件`,
+      holidays: (count) => `祝日${count}件`,
+      taxLines: (count) => `税率別合計の明細${count}件`,
+    },
+    empty: "記録はありません",
+    mergeHint: "統合：この端末に記録を追加します。設定と入力中の明細はそのまま残ります。",
+    replaceHint: "置き換え：この端末の記録と設定を、ファイルの内容に入れ替えます。",
+    removes: (records) => `削除される記録：${records}`,
+    reverts: (count) => `修正前に戻る記録：${count}件`,
+    uncounted: "この端末で読み込めなかったデータも、置き換えの対象です。",
+    removesNothing: "失われる記録はありません。",
+    confirmTitle: "本当に置き換えますか？",
+    replaceAnyway: "欠けたまま置き換える",
     modes: { merge: "統合する", replace: "置き換える" },
     done: { merge: "バックアップを統合しました", replace: "バックアップの内容に置き換えました" },
-    exported: "バックアップファイルを作成しました。この端末以外にも保管してください。",
+    namesakes: (names) =>
+      `同じ氏名のスタッフが複数います（${names}）。勤務記録は別々に集計されます。`,
+    exported: "ファイルを保存または送信するまで、バックアップは残りません。",
+    exportedHint: "この端末以外の場所に届いたことを確認してください。",
     lacks: (parts) => `読み込めなかったデータ（${parts}）は、このバックアップに入っていません。`,
-    exportTooLarge: (megabytes) => `このファイルは、読み込める上限の${megabytes}MBを超えています。`,
+    exportTooLarge: (megabytes) =>
+      `このファイルは、読み込める上限の${megabytes}MBを超えています。古い履歴を削除して、もう一度書き出してください。`,
     importFailed:
-      "保存できなかったため、何も変更していません。空き容量を増やして、もう一度お試しください。",
+      "読み込みを完了できなかったため、何も変更していません。空き容量を確認して、もう一度お試しください。",
+    noPicker: "ファイルの選択画面を開けませんでした。やり直すか、アプリを再起動してください。",
+    unreadableFile:
+      "ファイルを開けませんでした。この端末に保存し、空き容量を確認してからやり直してください。",
     invalid: "有効なバックアップファイルではありません",
     causes: {
-      "unreadable-file": "ファイルを開けませんでした。",
+      "too-complex": "階層が深すぎるか、長すぎる値が含まれています。",
       "not-utf8": "文字コードがUTF-8ではありません。",
       "not-json": "ファイルが途中で切れているか、JSONではありません。",
-      "not-a-backup": "バックアップの版が書かれていません。",
+      "not-a-backup": "このアプリのバックアップではありません。",
     },
     tooLarge: (megabytes) => `ファイルが上限の${megabytes}MBを超えています。`,
-    newer: (version) => `新しいアプリで作られた第${version}版です。先にアプリを更新してください。`,
+    newer: () => "新しいバージョンで作成されたファイルです。先にアプリを更新してください。",
     missing: (path) => `${path} がありません。`,
     badValue: {
       invalid: (path, value) => `${path} の値 ${value} は使えません。`,

@@ -1,4 +1,4 @@
-import { backupText, entry, historyItem, person } from "../support/records";
+import { backupText, entry, historyItem, person, range } from "../support/records";
 import { expect, test } from "./support/app";
 
 const stored = (app) => app.page.evaluate(() => ({ ...localStorage }));
@@ -10,7 +10,9 @@ test("an invalid file names its cause and changes nothing", async ({ app }) => {
   for (const [file, cause] of [
     [withShift("2027-02-31", "9:00", "17:00"), 'entries[0].date cannot be "2027-02-31".'],
     [backupText().slice(0, 50), "The file is cut short or is not JSON."],
-    ['{"version":2}', "It is version 2, from a newer app."],
+    ['{"version":3}', "The file is not a backup of this app."],
+    [backupText({ version: 99 }), "It is version 99, from a newer app."],
+    [`{"history":${"[".repeat(2_000_000)}`, "The file is nested too deeply"],
   ]) {
     await app.pick(file);
     await expect(app.id("backup-outcome")).toContainText(`Not a valid backup${cause}`);
@@ -18,9 +20,9 @@ test("an invalid file names its cause and changes nothing", async ({ app }) => {
   expect(await stored(app)).toEqual(before);
 });
 
-test("Merge keeps overlapping shifts and marks them", async ({ app }) => {
-  await app.importBackup(withShift("2027-01-04", "9:00", "17:00"));
-  await app.importBackup(withShift("2027-01-04", "16:00", "20:00"), "merge");
+test("Merge keeps a shift that differs only in its break, and marks both", async ({ app }) => {
+  await app.importBackup(withShift("2027-01-04", "9:00", "17:00", 60));
+  await app.importBackup(withShift("2027-01-04", "9:00", "17:00", 45, { id: "other" }), "merge");
   await app.tab("WorkRecords");
   await app.id("person-row").tap();
   await expect(app.text("Overlaps another entry")).toHaveCount(2);
@@ -44,4 +46,25 @@ test("an unreadable value is reported, left alone and named by the backup", asyn
     "This backup lacks data that could not be read: history.",
   );
   expect((await stored(app))[key]).toBe("{broken");
+});
+
+test("a file of many pieces is imported and exported whole", async ({ app }) => {
+  const history = range(2000).map((n) => historyItem(n, { note: "𠮷田商店".repeat(20) }));
+  await app.importBackup(backupText({ history }));
+  expect(JSON.parse((await app.download("Export")).text).history).toEqual(history);
+});
+
+test("a double tap on Replace does not answer the question about an incomplete file", async ({
+  app,
+}) => {
+  await app.importBackup(withShift("2027-01-04", "9:00", "17:00"));
+  const before = await stored(app);
+  await app.pick(backupText({ persons: [person("p1")], lacks: ["entries"] }));
+  await app.button("Replace").tap({ trial: true });
+  const { x, y, width, height } = await app.button("Replace").boundingBox();
+  const tap = () => app.page.touchscreen.tap(x + width / 2, y + height / 2);
+  await Promise.all([tap(), app.page.waitForTimeout(100).then(tap)]);
+  await expect(app.text("Replace with an incomplete backup?")).toBeVisible();
+  await app.confirm("Cancel");
+  expect(await stored(app)).toEqual(before);
 });

@@ -14,29 +14,11 @@ jest.mock("expo-clipboard", () => ({
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({
   isAvailableAsync: jest.fn(async () => true),
-  shareAsync: jest.fn(),
+  shareAsync: jest.fn(async () => {}),
 }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn(async () => {}),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
-jest.mock("expo-file-system", () => {
-  const files = new Map();
-  class File {
-    constructor(...path) {
-      this.uri = path.join("/");
-    }
-    get size() {
-      return files.get(this.uri).length;
-    }
-    create() {}
-    write(text) {
-      files.set(this.uri, text);
-    }
-    async text() {
-      return String(files.get(this.uri));
-    }
-  }
-  return { File, Paths: { cache: "file:///cache" }, files };
-});
+jest.mock("expo-file-system", () => jest.requireActual("./fakeFiles").fakeFileSystem());
