@@ -1,7 +1,7 @@
 import type { UserData } from "@/rules/merge";
 
 /** What an export writes. Every version from 1 up to it is read. See docs/formats.md. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** bench/backupLimit.ts checks that a file of this size is merged within 512 MB of memory. */
 export const MAX_BACKUP_MB = 100;
