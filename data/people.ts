@@ -1,28 +1,35 @@
 import { type Person, unknownPerson } from "@/rules/work/person";
+import { beganAsStandIn } from "@/rules/work/standIn";
 
 import type { Database } from "./database";
-import { idsOfPeopleWithEntries, shelvesOfPerson } from "./entries";
 
-/** Everyone who is stored or has entries. Call it inside `Storage.read`. */
-export async function storedPeople(db: Database): Promise<Person[]> {
-  const people = await db.people.distinctRows();
-  const known = new Set(people.map((person) => person.id));
-  const unknown = idsOfPeopleWithEntries(db).filter((id) => !known.has(id));
-  return [...people, ...unknown.map(unknownPerson)];
+export function idsWithEntries(db: Database): string[] {
+  const shelves = [...db.storage.directory.shelves.keys()];
+  return shelves.flatMap((shelf) => shelf.split("/").slice(1).map(decodeURIComponent));
+}
+
+/** The stored people, and a stand-in for anyone else who has entries. Call it in a turn. */
+export async function everyone(db: Database): Promise<Person[]> {
+  const { rows } = await db.people.read();
+  const unknown = idsWithEntries(db).filter((id) => !rows.some((person) => person.id === id));
+  return [...rows, ...unknown.map(unknownPerson)];
 }
 
 export function loadPeople(db: Database): Promise<Person[]> {
-  return db.storage.read(() => storedPeople(db));
+  return db.storage.turn(() => everyone(db));
 }
 
+/** An edited stand-in goes beside the real record, which outranks it if it can be read again. */
 export function savePerson(db: Database, person: Person): Promise<boolean> {
-  return db.storage.change(() => db.people.put(person));
+  return db.storage.change(() =>
+    beganAsStandIn(person) ? db.people.add(person) : db.people.put(person),
+  );
 }
 
-/** The person goes last, so that an interrupted deletion leaves no entry without a name. */
+/** Every page of their entries goes, readable or not, and then the person. */
 export function removePerson(db: Database, id: string): Promise<boolean> {
-  return db.storage.change(async () => {
-    for (const shelf of shelvesOfPerson(db, id)) await db.entries.clear(shelf);
-    await db.people.remove(id, db.people.name, true);
+  return db.storage.change(() => {
+    for (const page of db.entriesOf(id).pages) db.storage.save(page);
+    return db.people.remove(id);
   });
 }

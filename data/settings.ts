@@ -2,37 +2,39 @@ import { DEFAULT_PREFERENCES, newLicense, type Settings } from "@/rules/settings
 
 import type { Database } from "./database";
 import type { StoredSettings } from "./schemas";
+import type { Unreadable } from "./storage/pageFormat";
 
 /**
  * There is a second record only if the first was once unreadable. Later choices win, but the
  * earlier launch date and a purchase on either record hold.
  */
-function combine(earlier: StoredSettings, later: StoredSettings): StoredSettings {
+export function combineSettings(earlier: StoredSettings, later: StoredSettings): StoredSettings {
   const { purchased, purchaseToken } = later.purchased ? later : earlier;
-  return { ...earlier, ...later, firstLaunch: earlier.firstLaunch, purchased, purchaseToken };
+  const { firstLaunch } = later.firstLaunch < earlier.firstLaunch ? later : earlier;
+  return { ...earlier, ...later, firstLaunch, purchased, purchaseToken };
 }
 
-/** The stored record, or a new one that starts the trial. Call it inside `Storage.read`. */
-export async function storedSettings(db: Database, now: number): Promise<StoredSettings> {
-  const records = await db.settings.rows();
-  if (records.length > 0) return records.reduce(combine);
-  const fresh = newLicense(now);
-  await db.settings.add(fresh);
-  return fresh;
+/** `guessed` says why defaults stand in for the settings, until the rounding is known again. */
+export async function loadSettings(
+  db: Database,
+  now: number,
+): Promise<Settings & { guessed?: Unreadable }> {
+  const { rows, gap } = await db.storage.turn(() => db.settings.read());
+  // The trial starts here, but never behind a read that may yet succeed.
+  if (rows.length === 0 && gap !== "failed") void saveSettings(db, {}, now);
+  const guessed = gap === "damaged" && rows[0]?.rounding ? undefined : gap;
+  return { ...DEFAULT_PREFERENCES, ...newLicense(now), ...rows[0], guessed };
 }
 
-export async function loadSettings(db: Database, now: number): Promise<Settings> {
-  const stored = await db.storage.read(() => storedSettings(db, now));
-  void db.storage.flush();
-  return { ...DEFAULT_PREFERENCES, ...stored };
-}
-
+/** After a failed read it stores the change alone, which hides no choice that is out of sight. */
 export function saveSettings(
   db: Database,
   change: Partial<Settings>,
   now: number,
 ): Promise<boolean> {
-  return db.storage.change(async () =>
-    db.settings.put({ ...(await storedSettings(db, now)), ...change }),
-  );
+  return db.storage.change(async () => {
+    const { rows, gap } = await db.settings.read();
+    if (gap === "failed") await db.settings.add({ ...newLicense(now), ...change });
+    else await db.settings.put({ ...newLicense(now), ...rows[0], ...change });
+  });
 }

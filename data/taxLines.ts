@@ -2,13 +2,28 @@ import type { TaxLine } from "@/rules/tax/totals";
 
 import type { Database } from "./database";
 
-export function loadTaxLines(db: Database): Promise<TaxLine[]> {
-  return db.storage.read(() => db.taxLines.distinctRows());
+export async function loadTaxLines(db: Database): Promise<TaxLine[]> {
+  return (await db.storage.turn(() => db.taxLines.read())).rows;
 }
 
-export function saveTaxLines(db: Database, lines: readonly TaxLine[]): Promise<boolean> {
+/** Stores only what differs from `before`, so lines that could not be read are left as they are. */
+export function saveTaxLines(
+  db: Database,
+  lines: readonly TaxLine[],
+  before: readonly TaxLine[],
+): Promise<boolean> {
+  let same = 0;
+  while (same < lines.length && lines[same] === before[same]) same++;
+  const old = new Map(before.slice(same).map((line) => [line.id, line]));
   return db.storage.change(async () => {
-    await db.taxLines.clear();
-    for (const line of lines) await db.taxLines.add(line);
+    const rest = lines.slice(same);
+    for (const [index, line] of rest.entries()) {
+      const isUnchanged = old.get(line.id) === line;
+      old.delete(line.id);
+      if (isUnchanged) continue;
+      const next = rest.slice(index + 1).find(({ id }) => old.has(id));
+      await db.taxLines.put(line, next?.id);
+    }
+    for (const id of old.keys()) await db.taxLines.remove(id);
   });
 }

@@ -1,40 +1,44 @@
 import type { UserData } from "@/rules/merge";
-import { newestOfEach } from "@/rules/records";
-import { DEFAULT_PREFERENCES } from "@/rules/settings";
+import { DEFAULT_PREFERENCES, newLicense } from "@/rules/settings";
+import type { WorkEntry } from "@/rules/work/entry";
 
 import type { Database } from "./database";
-import { storedPeople } from "./people";
-import { storedSettings } from "./settings";
+import { everyone, idsWithEntries } from "./people";
 import type { CollectionName } from "./storage/keys";
-import { type Progress, stage } from "./storage/turns";
+import { eachWithProgress, type Progress, stage } from "./storage/turns";
 
-/** All readable data, unsaved changes included. Call it inside `Storage.read`. */
+/** All readable data, unsaved changes and stand-ins for people included. Call it in a turn. */
 export async function readUserData(
   db: Database,
   now: number,
   progress: Progress,
 ): Promise<UserData> {
+  const [stored = newLicense(now)] = (await db.settings.read()).rows;
   const { firstLaunch, purchased, purchaseToken, ...settings } = {
     ...DEFAULT_PREFERENCES,
-    ...(await storedSettings(db, now)),
+    ...stored,
   };
+  const entries: WorkEntry[][] = [];
+  await eachWithProgress(idsWithEntries(db), stage(progress, 0, 0.3), async (id) => {
+    entries.push((await db.entriesOf(id).read(() => undefined)).rows);
+  });
   return {
-    persons: await storedPeople(db),
-    entries: newestOfEach(await db.entries.everything(stage(progress, 0, 0.3))),
-    history: newestOfEach(await db.history.everything(stage(progress, 0.3, 1))),
-    holidays: await db.holidays.distinctRows(),
-    taxLines: await db.taxLines.distinctRows(),
+    persons: await everyone(db),
+    entries: entries.flat(),
+    history: (await db.history.read(stage(progress, 0.3, 1))).rows,
+    holidays: (await db.holidays.read()).rows,
+    taxLines: (await db.taxLines.read()).rows,
     settings,
   };
 }
 
-/** All readable data, unsaved changes included, and the collections of which a part is missing. */
+/** The data for a backup, and the collections of which a part could not be read. */
 export function readEverything(
   db: Database,
   now: number,
   progress: Progress,
 ): Promise<{ data: UserData; lacks: CollectionName[] }> {
-  return db.storage.read(async () => ({
+  return db.storage.turn(async () => ({
     data: await readUserData(db, now, progress),
     lacks: db.storage.health.unreadable,
   }));

@@ -15,6 +15,17 @@ function isNewer(a: Stamped, b: Stamped): boolean {
   return (Date.parse(a.createdAt) - Date.parse(b.createdAt) || edited(a) - edited(b)) > 0;
 }
 
+/** The later version of a record, or `b` where nothing tells them apart. */
+export function newerOf<T extends Stamped>(a: T, b: T): T {
+  return isNewer(a, b) ? a : b;
+}
+
+/** The stamp for an edit. It is later than the last, even when the clock has been set back. */
+export function restamped({ id, createdAt, updatedAt }: Stamped, now: number): Stamped {
+  const at = Math.max(now, Date.parse(updatedAt ?? createdAt) + 1);
+  return { id, createdAt, updatedAt: new Date(at).toISOString() };
+}
+
 /** One record for each key, in order of first appearance. A later one needs to `beat` the holder. */
 export function distinct<T>(
   records: readonly T[],

@@ -15,15 +15,3 @@ export const db = openDatabase(deviceStorage, {
 export function writeNow(): Promise<boolean> {
   return db.storage.flush();
 }
-
-/**
- * Shows a change at once, without waiting for its write, by reading it back from the data layer.
- * Resolves to whether the write landed.
- */
-export async function showing(
-  written: Promise<boolean>,
-  refresh: () => Promise<void>,
-): Promise<boolean> {
-  await refresh();
-  return written;
-}

@@ -11,7 +11,9 @@ import {
 import { payMonthOf, withNeighbours } from "@/rules/work/period";
 import type { Person } from "@/rules/work/person";
 
-import { db, showing } from "./database";
+import { allow } from "./access";
+import { db } from "./database";
+import { refreshAfter } from "./refresh";
 import { stamp } from "./stamp";
 import { showPeriod } from "./period";
 
@@ -39,19 +41,21 @@ export async function checkShift(
 }
 
 /** The list then shows the period that the entry is in. */
-export function storeEntry(
+export async function storeEntry(
   person: Person,
   shift: DatedShift,
   before?: WorkEntry,
 ): Promise<boolean> {
+  if (!allow("change-work")) return false;
   const entry = { ...stamp(before), ...entryFields(person.id, shift) };
-  return showing(saveEntry(db, entry, before), () =>
+  return refreshAfter(saveEntry(db, entry), () =>
     showPeriod(person, payMonthOf(shift.date, person.closingDay)),
   );
 }
 
-export function deleteEntry(person: Person, entry: WorkEntry): Promise<boolean> {
-  return showing(removeEntry(db, entry), () => showPeriod(person));
+export async function deleteEntry(person: Person, entry: WorkEntry): Promise<boolean> {
+  if (!allow("change-work")) return false;
+  return refreshAfter(removeEntry(db, entry), () => showPeriod(person));
 }
 
 export async function firstEntryOn(person: Person, date: string): Promise<WorkEntry | undefined> {

@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import {
   type HistoryList,
-  newestHistory,
+  historyReader,
   removeHistory,
   removeUnstarred,
   updateHistory,
@@ -12,7 +12,8 @@ import type { Unstamped } from "@/rules/records";
 import { localDate } from "@/rules/time/calendar";
 
 import { allow } from "./access";
-import { db, showing } from "./database";
+import { db } from "./database";
+import { refreshAfter, refreshOnRecovery } from "./refresh";
 import { stamp } from "./stamp";
 import { releaseRow } from "./historyLog";
 
@@ -32,13 +33,21 @@ export const useHistory = create<HistoryState>(() => ({
   starredOnly: false,
 }));
 
+let read = historyReader(db);
 let wanted = FIRST_ROWS;
 
-export async function refreshHistory(): Promise<void> {
-  const list = await newestHistory(db, wanted, useHistory.getState().starredOnly);
-  useHistory.setState({ list, today: localDate(Date.now()) });
+async function show(): Promise<void> {
+  useHistory.setState({ list: await read(wanted), today: localDate(Date.now()) });
 }
 
+export function refreshHistory(): Promise<void> {
+  read = historyReader(db, useHistory.getState().starredOnly);
+  return show();
+}
+
+refreshOnRecovery(["history"], refreshHistory);
+
+/** Drops back to the first rows, for a return to the screen. */
 export function showNewestHistory(): Promise<void> {
   wanted = FIRST_ROWS;
   return refreshHistory();
@@ -49,29 +58,32 @@ export function showStarredOnly(starredOnly: boolean): Promise<void> {
   return showNewestHistory();
 }
 
+/** Reads on from the last row shown. It does nothing while the list is still catching up. */
 export async function showOlderHistory(): Promise<void> {
   const { list } = useHistory.getState();
-  if (!list?.hasMore) return;
-  wanted = list.items.length + OLDER_ROWS;
-  await refreshHistory();
+  if (!list?.hasMore || list.items.length !== wanted) return;
+  wanted += OLDER_ROWS;
+  await show();
 }
 
 /** Starred rows stay. */
 export async function clearHistory(): Promise<boolean> {
   if (!allow("change-history")) return false;
   releaseRow();
-  return showing(removeUnstarred(db), showNewestHistory);
+  return refreshAfter(removeUnstarred(db), showNewestHistory);
 }
 
-export function changeRow(
+export async function changeRow(
   item: HistoryItem,
   change: Partial<Unstamped<HistoryItem>>,
 ): Promise<boolean> {
+  if (!allow("change-history")) return false;
   releaseRow(item.id);
-  return showing(updateHistory(db, { ...item, ...change, ...stamp(item) }), refreshHistory);
+  return refreshAfter(updateHistory(db, { ...item, ...change, ...stamp(item) }), refreshHistory);
 }
 
-export function deleteRow(id: string): Promise<boolean> {
+export async function deleteRow(id: string): Promise<boolean> {
+  if (!allow("change-history")) return false;
   releaseRow(id);
-  return showing(removeHistory(db, id), refreshHistory);
+  return refreshAfter(removeHistory(db, id), refreshHistory);
 }

@@ -1,11 +1,13 @@
 import { create } from "zustand";
 
-import { countEntries } from "@/data/entries";
+import { loadEntries } from "@/data/entries";
 import { loadPeople, removePerson, savePerson } from "@/data/people";
 import type { Unstamped } from "@/rules/records";
 import type { Person } from "@/rules/work/person";
 
-import { db, showing } from "./database";
+import { allow } from "./access";
+import { db } from "./database";
+import { refreshAfter, refreshOnRecovery } from "./refresh";
 import { stamp } from "./stamp";
 
 /** Null until loaded. */
@@ -19,14 +21,18 @@ export async function refreshPeople(): Promise<void> {
   usePeople.setState({ people: await loadPeople(db) });
 }
 
-export function storePerson(fields: Unstamped<Person>, before?: Person): Promise<boolean> {
-  return showing(savePerson(db, { ...stamp(before), ...fields }), refreshPeople);
+refreshOnRecovery(["people", "entries"], refreshPeople);
+
+export async function storePerson(fields: Unstamped<Person>, before?: Person): Promise<boolean> {
+  if (!allow("change-work")) return false;
+  return refreshAfter(savePerson(db, { ...stamp(before), ...fields }), refreshPeople);
 }
 
-export function entryCountOf(personId: string): Promise<number> {
-  return countEntries(db, personId);
+export async function entryCountOf(personId: string): Promise<number> {
+  return (await loadEntries(db, personId)).length;
 }
 
-export function deletePerson(id: string): Promise<boolean> {
-  return showing(removePerson(db, id), refreshPeople);
+export async function deletePerson(id: string): Promise<boolean> {
+  if (!allow("change-work")) return false;
+  return refreshAfter(removePerson(db, id), refreshPeople);
 }

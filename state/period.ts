@@ -10,6 +10,7 @@ import { datesNeededFor, payMonthOf, periodOf } from "@/rules/work/period";
 import type { Person } from "@/rules/work/person";
 
 import { db } from "./database";
+import { refreshOnRecovery } from "./refresh";
 
 /** One person's pay period, which Person Detail and Summary both show. */
 export interface PeriodView {
@@ -38,3 +39,8 @@ export async function showPeriod(person: Person, choice?: string): Promise<void>
   const pay = estimatePay(hours, person, holidays);
   usePeriod.setState({ view: { person, month, dates, hours, pay, holidays } });
 }
+
+refreshOnRecovery(["entries", "holidays"], async () => {
+  const { view } = usePeriod.getState();
+  if (view) await showPeriod(view.person);
+});

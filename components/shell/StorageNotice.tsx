@@ -1,5 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import Toast from "react-native-toast-message";
 import { create } from "zustand";
 
 import { Button } from "@/components/base/Button";
@@ -27,13 +29,25 @@ function healthMessage({ unsaved, unreadable }: StorageHealth, t: Catalogue): Me
 /** The report that the user has closed. A new one shows again. */
 const useClosed = create<{ health: StorageHealth | null }>(() => ({ health: null }));
 
-/** Stays under the header while something is unsaved, or until a read failure is acknowledged. */
-export function StorageNotice(): ReactElement | null {
+/** Where the report is being made. It is made in one place at a time. */
+const teller = { notices: 0, hasToasted: false };
+
+function takeOverFromToast(): () => void {
+  if (teller.hasToasted) Toast.hide();
+  teller.hasToasted = false;
+  teller.notices++;
+  return () => void teller.notices--;
+}
+
+function toastUnlessNoticed(message: Message | null): void {
+  if (!message || teller.notices > 0) return;
+  teller.hasToasted = true;
+  toast(message);
+}
+
+function Report({ message, health }: { message: Message; health: StorageHealth }): ReactElement {
   const t = useText();
-  const health = useStorageHealth();
-  const closed = useClosed((state) => state.health === health);
-  const message = healthMessage(health, t);
-  if (!message || closed) return null;
+  useFocusEffect(takeOverFromToast);
   return (
     <View testID="storage-notice" className="px-4 pb-2">
       <Notice {...message}>
@@ -51,12 +65,18 @@ export function StorageNotice(): ReactElement | null {
   );
 }
 
-/** Says at once, on whichever screen is open, that storage has failed. */
+/** Stays under the header while something is unsaved, or until a read failure is acknowledged. */
+export function StorageNotice(): ReactElement | null {
+  const t = useText();
+  const health = useStorageHealth((state) => state);
+  const closed = useClosed((state) => state.health === health);
+  const message = healthMessage(health, t);
+  return message && !closed ? <Report message={message} health={health} /> : null;
+}
+
+/** Says at once that storage has failed, on a screen that has no room for the notice. */
 export function useStorageToast(): void {
   const t = useText();
-  const health = useStorageHealth();
-  useEffect(() => {
-    const message = healthMessage(health, t);
-    if (message) toast(message);
-  }, [health, t]);
+  const health = useStorageHealth((state) => state);
+  useEffect(() => toastUnlessNoticed(healthMessage(health, t)), [health, t]);
 }

@@ -1,38 +1,45 @@
 import { mergeData, type UserData } from "@/rules/merge";
 import { groupBy, oldestFirst } from "@/rules/records";
+import { newLicense } from "@/rules/settings";
+import type { Person } from "@/rules/work/person";
+import { isStandIn } from "@/rules/work/standIn";
 
-import type { Database } from "../database";
-import { shelfOf } from "../entries";
+import { type Database, tidyUp } from "../database";
 import type { StoredSettings } from "../schemas";
-import { storedSettings } from "../settings";
-import type { Collection } from "../storage/collection";
-import { collectionOf } from "../storage/keys";
-import { paginate, parsePage, type RowFormat } from "../storage/pageFormat";
+import { paginate } from "../storage/pageFormat";
 import { type NewPage, rewriteAll } from "../storage/rewrite";
+import type { Shelf } from "../storage/shelf";
 import { type Progress, stage } from "../storage/turns";
 import { readUserData } from "../userData";
 
 export type ImportMode = "replace" | "merge";
 
-function pagesOf<T>(
-  collection: Collection<T>,
-  rows: readonly T[],
-  shelf: string = collection.name,
-): NewPage[] {
-  return paginate(rows, collection.format).map((page) => ({ shelf, rows: page }));
+function pagesOf<T>({ name, format }: Shelf<T>, rows: readonly T[]): NewPage[] {
+  return paginate(rows, format).map((page) => ({ shelf: name, rows: page }));
 }
 
 function layOut(db: Database, data: UserData, settings: StoredSettings): NewPage[] {
+  const entries = [...groupBy(data.entries, (entry) => entry.personId)];
   return [
     ...pagesOf(db.settings, [settings]),
-    ...pagesOf(db.people, data.persons),
+    ...pagesOf(
+      db.people,
+      data.persons.filter((person) => !isStandIn(person)),
+    ),
     ...pagesOf(db.holidays, data.holidays),
     ...pagesOf(db.taxLines, data.taxLines),
     ...pagesOf(db.history, oldestFirst(data.history)),
-    ...[...groupBy(data.entries, shelfOf)].flatMap(([shelf, rows]) =>
-      pagesOf(db.entries, rows, shelf),
-    ),
+    ...entries.flatMap(([personId, rows]) => pagesOf(db.entriesOf(personId), rows)),
   ];
+}
+
+/** The device's own record takes the place of a stand-in. Null if reading that failed. */
+async function withRealPeople(db: Database, file: UserData): Promise<UserData | null> {
+  if (!file.persons.some(isStandIn)) return file;
+  const { rows, gap } = await db.people.read();
+  const real = (person: Person): Person => rows.find(({ id }) => id === person.id) ?? person;
+  const persons = file.persons.map((person) => (isStandIn(person) ? real(person) : person));
+  return gap === "failed" ? null : { ...file, persons };
 }
 
 /** Both modes are all or nothing. False, with nothing changed, when storage fails. */
@@ -43,19 +50,23 @@ export async function importBackup(
   now: number,
   progress: Progress,
 ): Promise<boolean> {
+  const { storage } = db;
   const merges = mode === "merge";
-  const imported = await db.storage.read(async () => {
-    const data = merges
-      ? mergeData(await readUserData(db, now, stage(progress, 0, 0.4)), file)
-      : file;
+  const imported = await storage.turn(async () => {
     // The launch date and the purchase always come from the device.
-    const settings = { ...(await storedSettings(db, now)), ...(!merges && file.settings) };
-    const carried = merges ? [...db.storage.unreadablePages].flatMap((page) => page.key ?? []) : [];
-    const check = (shelf: string, text: string): void =>
-      void parsePage(text, db[collectionOf(shelf)].format as RowFormat<unknown>);
-    const rewrite = { pages: layOut(db, data, settings), carried, check };
-    return rewriteAll(db.storage, rewrite, stage(progress, merges ? 0.4 : 0, 1));
+    const [stored = newLicense(now)] = (await db.settings.read()).rows;
+    const data = merges
+      ? mergeData(await readUserData(db, now, stage(progress, 0, 0.3)), file)
+      : await withRealPeople(db, file);
+    // Nothing is merged with a part of the data, unless the rest is beyond reading.
+    if (!data || (merges && [...storage.unreadable.values()].includes("failed"))) return false;
+    const kept = [...storage.unreadable.keys()].filter(
+      ({ shelf }) => merges || shelf === "settings",
+    );
+    const pages = layOut(db, data, merges ? stored : { ...stored, ...file.settings });
+    return rewriteAll(storage, pages, kept, stage(progress, merges ? 0.3 : 0, 0.7));
   });
-  await db.storage.flush();
+  await storage.flush();
+  await tidyUp(db, stage(progress, 0.7, 1));
   return imported;
 }

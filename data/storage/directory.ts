@@ -1,12 +1,13 @@
 import { groupBy } from "@/rules/records";
 
-import { liveGenerationIn, liveKey, pageKey, type PageKey, pageKeysIn } from "./keys";
+import { markedGenerations, markerKey, pageKey, type PageKey, pageKeysIn } from "./keys";
 import type { KeyValueStore } from "./keyValue";
+import type { Contents } from "./pageFormat";
 
-/** One stored value. A new page gets its key when it is first written. */
-export interface Page {
+/** One stored value. A new page has no key until it is first written. */
+export interface Page extends Partial<PageKey> {
   readonly shelf: string;
-  key: string | null;
+  contents?: Contents<unknown>;
 }
 
 /** Which pages make up the user's data. It reads keys, never pages. */
@@ -14,37 +15,39 @@ export class Directory {
   generation = 0;
   /** False until the keys have been read. Pages made meanwhile wait in memory. */
   listed = false;
-  private shelves = new Map<string, Page[]>();
+  /** Each shelf's pages, oldest first. */
+  shelves = new Map<string, readonly Page[]>();
+  /** Pages that an import has replaced, or wrote before it was stopped. */
+  leftovers: PageKey[] = [];
   private lastNumber = 0;
-  private listing: Promise<void> | null = null;
 
-  constructor(private readonly store: KeyValueStore) {}
-
-  /** Reads the keys once, and tries again on each call after a failure. */
-  list(): Promise<void> {
-    this.listing ??= this.read().catch(() => {
-      this.listing = null;
-    });
-    return this.listing;
+  async list(store: KeyValueStore): Promise<void> {
+    const keys = await store.keys();
+    const generation = Math.max(0, ...markedGenerations(keys));
+    const pages = pageKeysIn(keys);
+    const hasOlder = pages.some((page) => page.generation < generation);
+    const marker = hasOlder ? await store.get(markerKey(generation)) : "";
+    if (marker !== null) this.adopt(generation, pages, marker.split("\n"));
   }
 
-  /** Starts over on a generation that has just been made live. */
-  switchTo(generation: number, keys: readonly string[]): void {
-    this.shelves.clear();
-    this.adopt(generation, pageKeysIn(keys));
+  /** `carried` names the older pages that an import could not read, and so kept. */
+  adopt(generation: number, pages: readonly PageKey[], carried: readonly string[]): void {
+    const isLive = (page: PageKey): boolean =>
+      page.generation === generation || carried.includes(page.key);
+    const waiting = [...this.shelves.values()].flat();
+    this.shelves = groupBy<Page>([...pages.filter(isLive), ...waiting], (page) => page.shelf);
+    this.leftovers = pages.filter((page) => !isLive(page));
+    this.lastNumber = pages.reduce((last, page) => Math.max(last, page.number), 0);
+    this.generation = generation;
+    this.listed = true;
   }
 
-  /** A shelf's pages, oldest first. */
   pagesOf(shelf: string): readonly Page[] {
     return this.shelves.get(shelf) ?? [];
   }
 
-  shelvesUnder(prefix: string): string[] {
-    return [...this.shelves.keys()].filter((shelf) => `${shelf}/`.startsWith(`${prefix}/`));
-  }
-
   addPage(shelf: string): Page {
-    const page = { shelf, key: null };
+    const page = { shelf };
     this.shelves.set(shelf, [...this.pagesOf(shelf), page]);
     return page;
   }
@@ -59,28 +62,5 @@ export class Directory {
   keyOf(page: Page): string {
     page.key ??= pageKey(this.generation, page.shelf, ++this.lastNumber);
     return page.key;
-  }
-
-  private async read(): Promise<void> {
-    const keys = await this.store.keys();
-    const generation = liveGenerationIn(keys);
-    const carried = generation > 0 ? await this.carriedInto(generation) : [];
-    const isLive = (page: PageKey): boolean =>
-      page.generation === generation || carried.includes(page.key);
-    this.adopt(generation, pageKeysIn(keys).filter(isLive));
-  }
-
-  /** The marker names, one a line, the older pages that a Merge could not read and so kept. */
-  private async carriedInto(generation: number): Promise<string[]> {
-    const marker = await this.store.get(liveKey(generation)).catch(() => null);
-    return marker?.split("\n") ?? [];
-  }
-
-  private adopt(generation: number, found: readonly PageKey[]): void {
-    const waiting = [...this.shelves.values()].flat();
-    this.shelves = groupBy([...found, ...waiting], (page) => page.shelf);
-    this.lastNumber = found.reduce((last, page) => Math.max(last, page.number), 0);
-    this.generation = generation;
-    this.listed = true;
   }
 }

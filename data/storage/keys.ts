@@ -1,7 +1,6 @@
 /**
- * A page's key is `bc/<generation>/<shelf>/<number>`, and the highest generation with a
- * `bc/<generation>/live` key is the user's data. The key list is thus the only index: there is no
- * second value to fall out of step with the pages, or to become unreadable.
+ * A page's key is `bc/<generation>/<shelf>/<number>`, and the highest generation with a marker is
+ * the user's data. The key list is thus the only index: no second value can fall out of step.
  */
 
 export const COLLECTIONS = [
@@ -17,16 +16,19 @@ export type CollectionName = (typeof COLLECTIONS)[number];
 export interface PageKey {
   key: string;
   generation: number;
-  /** A collection's name, which work entries follow with `/<person>/<month>`. */
+  /** A collection's name, which work entries follow with `/<person>`. */
   shelf: string;
   number: number;
 }
+
+/** Version 1 put a month, or `moving`, between a person's shelf and the number. */
+const PAGE_KEY = /^bc\/(\d+)\/(entries\/[^/]*|\w+)\/(?:[^/]+\/)?(\d+)$/;
 
 export function pageKey(generation: number, shelf: string, number: number): string {
   return `bc/${generation}/${shelf}/${number}`;
 }
 
-export function liveKey(generation: number): string {
+export function markerKey(generation: number): string {
   return `bc/${generation}/live`;
 }
 
@@ -34,18 +36,14 @@ export function liveKey(generation: number): string {
 export function pageKeysIn(keys: readonly string[]): PageKey[] {
   const pages: PageKey[] = [];
   for (const key of keys) {
-    const [, generation, shelf, number] = /^bc\/(\d+)\/(.+)\/(\d+)$/.exec(key) ?? [];
+    const [, generation, shelf, number] = PAGE_KEY.exec(key) ?? [];
     if (shelf) pages.push({ key, generation: Number(generation), shelf, number: Number(number) });
   }
   return pages.sort((a, b) => a.generation - b.generation || a.number - b.number);
 }
 
-/** A new install is generation 0, which needs no marker. */
-export function liveGenerationIn(keys: readonly string[]): number {
-  return keys.reduce(
-    (live, key) => Math.max(live, Number(/^bc\/(\d+)\/live$/.exec(key)?.[1] ?? 0)),
-    0,
-  );
+export function markedGenerations(keys: readonly string[]): number[] {
+  return keys.flatMap((key) => /^bc\/(\d+)\/live$/.exec(key)?.slice(1).map(Number) ?? []);
 }
 
 export function collectionOf(shelf: string): CollectionName {

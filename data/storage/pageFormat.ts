@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 2;
 
 /**
  * A page takes no new row past this many characters. At 3 bytes each, and with room for its rows
@@ -10,28 +10,45 @@ const PAGE_CHARS = 100_000;
 
 export interface RowFormat<T> {
   schema: v.GenericSchema<unknown, T>;
-  idOf: (row: T) => string;
+  idOf(row: T): string;
+  /** Makes one row of two with the same id. Without it, the later counts. */
+  combine?(earlier: T, later: T): T;
   /** Fewer rows a page make a save cheaper. Without it, only the size limits a page. */
   pageRows?: number;
+  /** Set where there are too many pages to read them all for one change. */
+  isLong?: boolean;
 }
 
 export interface Contents<T> {
   rows: readonly T[];
+  /** Ids whose copies on the shelf's earlier pages no longer count. */
+  hides: readonly string[];
+  /** About the length of its text, or more. */
   chars: number;
 }
 
-export function pageText(rows: readonly unknown[]): string {
-  return JSON.stringify({ version: STORAGE_VERSION, rows });
+/** A read that `failed` may succeed next time. A `damaged` value was read, and is no page. */
+export type Unreadable = "failed" | "damaged";
+
+export function pageText(rows: readonly unknown[], hides: readonly string[] = []): string {
+  return JSON.stringify({ version: STORAGE_VERSION, rows, ...(hides.length > 0 && { hides }) });
+}
+
+export function parsePage<T>(text: string, { schema }: RowFormat<T>): Contents<T> | "damaged" {
+  const page = v.object({
+    version: v.picklist([1, STORAGE_VERSION]),
+    rows: v.array(schema),
+    hides: v.optional(v.array(v.string()), []),
+  });
+  try {
+    return { ...v.parse(page, JSON.parse(text), { abortEarly: true }), chars: text.length };
+  } catch {
+    return "damaged";
+  }
 }
 
 export function sizeOf(row: unknown): number {
   return JSON.stringify(row).length;
-}
-
-/** Throws unless the whole text is a page of this version with valid rows. */
-export function parsePage<T>(text: string, { schema }: RowFormat<T>): Contents<T> {
-  const page = v.object({ version: v.literal(STORAGE_VERSION), rows: v.array(schema) });
-  return { rows: v.parse(page, JSON.parse(text), { abortEarly: true }).rows, chars: text.length };
 }
 
 export function hasRoom<T>(format: RowFormat<T>, rows: number, chars: number): boolean {
@@ -45,10 +62,9 @@ export function paginate<T>(rows: readonly T[], format: RowFormat<T>): T[][] {
   for (const row of rows) {
     const size = sizeOf(row);
     const page = pages.at(-1);
-    if (page && hasRoom(format, page.length, chars + size)) {
-      page.push(row);
-      chars += size;
-    } else {
+    chars += size;
+    if (page && hasRoom(format, page.length, chars)) page.push(row);
+    else {
       pages.push([row]);
       chars = size;
     }

@@ -1,77 +1,70 @@
-import { liveKey, pageKey, pageKeysIn } from "./keys";
-import { pageText } from "./pageFormat";
+import type { Page } from "./directory";
+import { markedGenerations, markerKey, pageKey, pageKeysIn } from "./keys";
+import { pageText, parsePage, type RowFormat } from "./pageFormat";
 import type { Storage } from "./storage";
-import { eachWithProgress, type Progress, stage } from "./turns";
+import { eachWithProgress, type Progress } from "./turns";
 
 export interface NewPage {
   shelf: string;
   rows: readonly unknown[];
 }
 
-export interface Rewrite {
-  pages: readonly NewPage[];
-  /** Keys of unreadable pages that stay part of the data, in case they can be read again. */
-  carried: readonly string[];
-  /** Throws unless `text` is a readable page of that shelf. */
-  check: (shelf: string, text: string) => void;
-}
-
-/** Removes what a killed or failed rewrite left: the marker first, so none of it goes live. */
+/** Removes all that a stopped rewrite wrote, so that none of it goes live with the next. */
 async function dropUnfinished({ store, directory }: Storage): Promise<void> {
-  await store.remove(liveKey(directory.generation + 1));
+  await store.remove(markerKey(directory.generation + 1));
   for (const page of pageKeysIn(await store.keys())) {
     if (page.generation > directory.generation) await store.remove(page.key);
   }
 }
 
-/** Removes the superseded pages. One that cannot be read or removed is left alone. */
-async function sweep(
-  { store, directory }: Storage,
-  { carried, check }: Rewrite,
-  progress: Progress,
-): Promise<void> {
-  const old = pageKeysIn(await store.keys()).filter(
-    (page) => page.generation < directory.generation && !carried.includes(page.key),
-  );
-  await eachWithProgress(old, progress, async ({ key, shelf }) => {
-    try {
-      check(shelf, (await store.get(key)) ?? "");
-      await store.remove(key);
-    } catch {
-      // No longer part of the data, so it only takes up room.
-    }
-  });
-  await store.remove(liveKey(directory.generation - 1));
-}
-
 /**
- * Replaces all data, or none: the pages go into the next generation, and one final write makes it
- * live. False, with nothing changed, when storage fails. Call it inside `Storage.read`.
+ * Replaces all data but the `kept` pages, or none: the pages go into the next generation, and one
+ * last write makes it live. False, with nothing changed, when storage fails. Call it in a turn.
  */
 export async function rewriteAll(
   storage: Storage,
-  rewrite: Rewrite,
+  pages: readonly NewPage[],
+  kept: readonly Page[],
   progress: Progress,
 ): Promise<boolean> {
   const { store, directory } = storage;
   if (!directory.listed) return false;
   const generation = directory.generation + 1;
-  const keys = [...rewrite.carried];
+  const carried = kept.map((page) => directory.keyOf(page));
+  let keys: readonly string[];
   try {
     await dropUnfinished(storage);
-    await eachWithProgress(rewrite.pages, stage(progress, 0, 0.6), async ({ shelf, rows }) => {
-      const key = pageKey(generation, shelf, keys.length + 1);
-      keys.push(key);
-      await store.set(key, pageText(rows));
-    });
-    await store.set(liveKey(generation), rewrite.carried.join("\n"));
+    await eachWithProgress([...pages.entries()], progress, ([index, { shelf, rows }]) =>
+      store.set(pageKey(generation, shelf, index + 1), pageText(rows)),
+    );
+    keys = await store.keys();
+    await store.set(markerKey(generation), carried.join("\n"));
   } catch {
     await dropUnfinished(storage).catch(() => undefined);
     return false;
   }
-  storage.writes.discard();
-  storage.unreadablePages.clear();
-  directory.switchTo(generation, keys);
-  await sweep(storage, rewrite, stage(progress, 0.6, 1)).catch(() => undefined);
+  storage.pending.clear();
+  storage.unreadable.clear();
+  directory.shelves.clear();
+  directory.adopt(generation, pageKeysIn(keys), carried);
   return true;
+}
+
+/** Removes what rewrites have left behind. An old page that cannot be read is left alone. */
+export async function sweep(
+  storage: Storage,
+  formatOf: (shelf: string) => RowFormat<unknown>,
+  progress?: Progress,
+): Promise<void> {
+  const { store, directory } = storage;
+  if (directory.leftovers.length === 0) return;
+  await dropUnfinished(storage);
+  await eachWithProgress(directory.leftovers, progress, async ({ key, shelf }) => {
+    const text = await store.get(key).catch(() => null);
+    if (text !== null && parsePage(text, formatOf(shelf)) !== "damaged") await store.remove(key);
+  });
+  directory.leftovers = [];
+  for (const generation of markedGenerations(await store.keys())) {
+    if (generation < directory.generation) await store.remove(markerKey(generation));
+  }
 }

@@ -1,8 +1,8 @@
 import { Directory, type Page } from "./directory";
 import { type CollectionName, collectionOf, COLLECTIONS } from "./keys";
 import type { KeyValueStore } from "./keyValue";
+import { type Contents, pageText, type Unreadable } from "./pageFormat";
 import { inTurn } from "./turns";
-import { WriteQueue } from "./writeQueue";
 
 export interface StorageHealth {
   /** The collections with a value that could not be read. */
@@ -17,32 +17,30 @@ export interface StorageHooks {
   beforeWrite?: () => Promise<void>;
 }
 
-/** Orders all reads and changes, and keeps track of what could not be read or written. */
+/** Runs one task at a time, writes changed pages, and knows what is unreadable or unsaved. */
 export class Storage {
-  readonly directory: Directory;
-  readonly writes: WriteQueue;
-  readonly unreadablePages = new Set<Page>();
+  readonly directory = new Directory();
+  readonly unreadable = new Map<Page, Unreadable>();
+  /** Pages that differ from storage. One stays here until a write of it succeeds. */
+  readonly pending = new Set<Page>();
   private readonly inTurn = inTurn();
   private unsaved = false;
 
   constructor(
     readonly store: KeyValueStore,
     private readonly hooks: StorageHooks,
-  ) {
-    this.directory = new Directory(store);
-    this.writes = new WriteQueue(store, this.directory);
-  }
+  ) {}
 
   get health(): StorageHealth {
-    const damaged = new Set([...this.unreadablePages].map((page) => collectionOf(page.shelf)));
-    const unreadable = COLLECTIONS.filter((name) => !this.directory.listed || damaged.has(name));
+    const names = [...this.unreadable.keys()].map((page) => collectionOf(page.shelf));
+    const unreadable = COLLECTIONS.filter((name) => !this.directory.listed || names.includes(name));
     return { unreadable, unsaved: this.unsaved };
   }
 
   /** Runs `task` alone, after everything that was asked for before it. */
-  read<T>(task: () => Promise<T>): Promise<T> {
+  turn<T>(task: () => Promise<T>): Promise<T> {
     return this.inTurn(async () => {
-      await this.directory.list();
+      if (!this.directory.listed) await this.directory.list(this.store).catch(() => undefined);
       const result = await task();
       this.hooks.onHealth?.(this.health);
       return result;
@@ -51,15 +49,46 @@ export class Storage {
 
   /** Makes a change in memory and writes it. False when it is still only in memory. */
   async change(task: () => Promise<unknown>): Promise<boolean> {
-    await this.read(task);
+    await this.turn(task);
     await this.hooks.beforeWrite?.();
     return this.flush();
   }
 
-  async flush(): Promise<boolean> {
-    const stored = await this.writes.flush();
-    this.unsaved = !stored;
-    this.hooks.onHealth?.(this.health);
-    return stored;
+  /** Tries everything pending, earlier failures included. True when all of it landed. */
+  flush(): Promise<boolean> {
+    return this.turn(async () => {
+      if (this.directory.listed) await this.writePending().catch(() => undefined);
+      this.unsaved = this.pending.size > 0;
+      return !this.unsaved;
+    });
+  }
+
+  /** A page that is given nothing to hold is removed. */
+  save(page: Page, contents?: Contents<unknown>): void {
+    page.contents = contents?.rows.length || contents?.hides.length ? contents : undefined;
+    if (!page.contents) {
+      this.directory.dropPage(page);
+      this.unreadable.delete(page);
+      // Removals land in the order in which they were asked for.
+      this.pending.delete(page);
+    }
+    this.pending.add(page);
+  }
+
+  /** Removals go first and must land: they make room, and no person goes before their entries. */
+  private async writePending(): Promise<void> {
+    const writes = [...this.pending].map((page) => ({ page, key: this.directory.keyOf(page) }));
+    for (const { page, key } of writes) {
+      if (page.contents) continue;
+      await this.store.remove(key);
+      this.pending.delete(page);
+    }
+    for (const { page, key } of writes) {
+      if (!page.contents) continue;
+      await this.store.set(key, pageText(page.contents.rows, page.contents.hides)).then(
+        () => this.pending.delete(page),
+        () => undefined,
+      );
+    }
   }
 }

@@ -23,19 +23,19 @@ export function stage(progress: Progress, from: number, to: number): Progress {
 
 const BUSY_MS = 50;
 
-/** Works through `items`, pausing often enough for the screen to show the progress. */
+/** Works through `items`, pausing often enough for the screen to show any progress. */
 export async function eachWithProgress<T>(
   items: readonly T[],
-  progress: Progress,
+  progress: Progress | undefined,
   work: (item: T) => Promise<void> | void,
 ): Promise<void> {
   let since = performance.now();
   for (const [index, item] of items.entries()) {
     await work(item);
-    if (performance.now() - since < BUSY_MS) continue;
+    if (!progress || performance.now() - since < BUSY_MS) continue;
     progress((index + 1) / items.length);
     await nextTurn();
     since = performance.now();
   }
-  progress(1);
+  progress?.(1);
 }

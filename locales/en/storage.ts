@@ -14,6 +14,8 @@ export const storage = {
     unsaved:
       "Could not save to this device. Your changes are kept while the app is open. Free some storage, or export a backup.",
     unsavedMark: "Not saved",
+    settingsMark: "Check settings",
+    linesMark: "Lines missing",
     retry: "Try again",
   },
 };

@@ -7,8 +7,8 @@ import { NOW, userData } from "./records";
 
 export const quiet = () => {};
 
-export function importInto(db, fields, mode = "replace") {
-  return importBackup(db, userData(fields), mode, NOW, quiet);
+export function importInto(db, fields, mode = "replace", now = NOW) {
+  return importBackup(db, userData(fields), mode, now, quiet);
 }
 
 /** A store that holds `fields`, with an empty log. */

@@ -29,6 +29,14 @@ export function historyItem(n, fields = {}) {
   return { ...stamp(`h${n}`, n), ...formula, note: "", saved: false, ...fields };
 }
 
+export const taxLine = (id, fields = {}) => ({
+  id,
+  rate: 8,
+  amount: 100,
+  inclusive: false,
+  ...fields,
+});
+
 export function userData(fields = {}) {
   const settings = { rounding: "nearest", defaultRate: 10, extraRate: null, linesInclusive: false };
   return { persons: [], entries: [], history: [], holidays: [], taxLines: [], settings, ...fields };
