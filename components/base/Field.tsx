@@ -5,6 +5,7 @@ import { TABULAR } from "@/theme/sizing";
 import { usePalette } from "@/theme/usePalette";
 
 import { Chip } from "./Chip";
+import { useAnnounceOnPause } from "./typingPause";
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -45,10 +46,11 @@ export function Field({
   useEffect(() => {
     if (focusRequests) ref.current?.focus();
   }, [focusRequests]);
+  useAnnounceOnPause(error && `${label}: ${error}`);
   const tone = error ? "text-danger" : focused ? "text-accent" : "text-muted";
   return (
     <View className={`border-l-4 pl-3 pt-1.5 ${focused ? "border-accent" : "border-card"}`}>
-      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 pr-4">
+      <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5 pr-1">
         <Text aria-hidden className={`text-[13px] font-medium ${tone}`}>
           {label}
         </Text>

@@ -1,17 +1,13 @@
 import { useRef } from "react";
 
-/** Android counts two taps within 300 ms as a double tap. */
-const DOUBLE_TAP_MS = 300;
-
-/** Gives a runner that ignores a tap while the last one's work goes on, or just after that tap. */
+/** Gives a runner that ignores a tap while the last one's work goes on, however slow that is. */
 export function useSingleTap(): (work: () => Promise<unknown>) => Promise<void> {
-  const tap = useRef({ busy: false, at: -Infinity });
+  const busy = useRef(false);
   return async (work) => {
-    const at = performance.now();
-    if (tap.current.busy || at - tap.current.at < DOUBLE_TAP_MS) return;
-    tap.current = { busy: true, at };
+    if (busy.current) return;
+    busy.current = true;
     await work().finally(() => {
-      tap.current = { busy: false, at };
+      busy.current = false;
     });
   };
 }

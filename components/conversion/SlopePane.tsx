@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FieldPair } from "@/components/base/FieldPair";
 import { Group } from "@/components/base/Group";
 import { ValueRow } from "@/components/base/Rows";
+import { useAnnounceOnPause } from "@/components/base/typingPause";
 import { bindField } from "@/components/form/bindField";
 import { NumberField } from "@/components/form/ReadField";
 import { useText } from "@/locales/TextProvider";
@@ -20,6 +21,10 @@ export function SlopePane(): ReactElement {
     ["percent", slope && `${slope.percent}%`],
     ["degrees", slope && `${slope.degrees}°`],
   ] as const;
+  const spoken = figures.flatMap(([name, text]) =>
+    text ? [`${t.conversion.slope[name]} ${text}`] : [],
+  );
+  useAnnounceOnPause(t.common.list(spoken));
   return (
     <>
       <Group caption={t.conversion.slopeHint}>

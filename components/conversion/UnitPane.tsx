@@ -7,10 +7,11 @@ import { Icon } from "@/components/base/Icon";
 import { showOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { Tap } from "@/components/base/Tap";
+import { useAnnounceOnPause } from "@/components/base/typingPause";
 import { NumberField } from "@/components/form/ReadField";
 import { useText } from "@/locales/TextProvider";
 import { convert, type Dimension, readQuantity, type Unit, UNITS } from "@/rules/conversion";
-import { accept, problemOf } from "@/rules/input/reading";
+import { andThen, problemOf } from "@/rules/input/reading";
 import { chooseUnit, type Side, SIDES, typeQuantity, useConversion } from "@/state/conversion";
 
 function UnitButton({
@@ -56,25 +57,26 @@ export function UnitPane({ dimension }: { dimension: Dimension }): ReactElement 
   const t = useText();
   const { units, typed } = useConversion((state) => state[dimension]);
   const quantity = readQuantity(typed.text);
+  const resultUnit = units[typed.side === "from" ? "to" : "from"];
+  const result = andThen(quantity, (value) => convert(value, units[typed.side], resultUnit));
+  useAnnounceOnPause(result.ok ? `${result.value} ${t.conversion.units[resultUnit]}` : null);
+  const typedField = { value: typed.text, problem: problemOf(quantity) };
+  const resultField = {
+    value: result.ok ? result.value : "",
+    problem: quantity.ok ? problemOf(result) : undefined,
+  };
   return (
     <Group>
-      {SIDES.map((side) => {
-        const isTyped = side === typed.side;
-        const converted = quantity.ok
-          ? convert(quantity.value, units[typed.side], units[side])
-          : accept("");
-        return (
-          <NumberField
-            key={side}
-            label={t.conversion.sides[side]}
-            placeholder="0"
-            value={isTyped ? typed.text : converted.ok ? converted.value : ""}
-            problem={problemOf(isTyped ? quantity : converted)}
-            trailing={<UnitButton dimension={dimension} side={side} unit={units[side]} />}
-            onChangeText={(text) => typeQuantity(dimension, side, text)}
-          />
-        );
-      })}
+      {SIDES.map((side) => (
+        <NumberField
+          key={side}
+          label={t.conversion.sides[side]}
+          placeholder="0"
+          trailing={<UnitButton dimension={dimension} side={side} unit={units[side]} />}
+          onChangeText={(text) => typeQuantity(dimension, side, text)}
+          {...(side === typed.side ? typedField : resultField)}
+        />
+      ))}
     </Group>
   );
 }

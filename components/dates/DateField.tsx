@@ -2,18 +2,13 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/base/IconButton";
 import { showOverlay } from "@/components/base/Overlay";
-import { PatientField } from "@/components/form/PatientField";
+import { FormattedField } from "@/components/form/FormattedField";
 import { type ReadFieldProps, SIGNED_KEYBOARD } from "@/components/form/ReadField";
 import { useText } from "@/locales/TextProvider";
 import { readDate } from "@/rules/input/date";
-import { localDate } from "@/rules/time/calendar";
 
 import { CalendarSheet } from "./CalendarSheet";
-import { dayText } from "./dateText";
-
-function today(): string {
-  return localDate(Date.now());
-}
+import { dayText, today } from "./dateText";
 
 /** A date that is typed or picked, with its weekday beside it. */
 export function DateField(field: Omit<ReadFieldProps, "label">): ReactElement {
@@ -24,9 +19,11 @@ export function DateField(field: Omit<ReadFieldProps, "label">): ReactElement {
       <CalendarSheet date={date.ok ? date.value : today()} onPick={field.onChangeText} />,
     );
   return (
-    <PatientField
+    <FormattedField
       label={t.dates.date}
       keyboardType={SIGNED_KEYBOARD}
+      placeholder={t.dates.pattern}
+      formatted={date.ok ? t.dates.inField(date.value) : undefined}
       badge={date.ok ? dayText(date.value, t) : undefined}
       trailing={
         field.readOnly ? null : (

@@ -1,5 +1,9 @@
 import type { Catalogue } from "@/locales/en";
-import { dateParts, type DateRange, weekday } from "@/rules/time/calendar";
+import { dateParts, type DateRange, localDate, weekday } from "@/rules/time/calendar";
+
+export function today(): string {
+  return localDate(Date.now());
+}
 
 function shortDay(date: string, t: Catalogue): string {
   const { month, day } = dateParts(date);
@@ -15,10 +19,13 @@ export function fullDayText(date: string, t: Catalogue): string {
   return t.dates.withYear(dayText(date, t), dateParts(date).year);
 }
 
-/** A day's heading: its year is named only when it is not this one. */
-export function headingText(date: string, today: string, t: Catalogue): string {
-  if (date === today) return t.dates.today;
-  return (dateParts(date).year === dateParts(today).year ? dayText : fullDayText)(date, t);
+/** A day, with its year only when that is not the year of `now`. */
+export function nearDayText(date: string, now: string, t: Catalogue): string {
+  return (dateParts(date).year === dateParts(now).year ? dayText : fullDayText)(date, t);
+}
+
+export function headingText(date: string, now: string, t: Catalogue): string {
+  return date === now ? t.dates.today : nearDayText(date, now, t);
 }
 
 export function monthText(month: string, t: Catalogue): string {

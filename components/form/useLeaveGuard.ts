@@ -24,8 +24,9 @@ export function useLeaveGuard(isDirty: boolean): (go?: () => void) => void {
   usePreventRemove(isDirty, async ({ data }) => {
     if (mayLeave.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
   });
-  return (go = navigation.goBack) => {
+  return (go) => {
     mayLeave.current = true;
-    go();
+    if (go) go();
+    else navigation.goBack();
   };
 }

@@ -35,7 +35,7 @@ export const common = {
     savedNamed: (name: string): string => `Saved ${name}`,
     deletedNamed: (name: string): string => `Deleted ${name}`,
     list: (items: readonly string[]): string => items.join(", "),
-    yen: (amount: string): string => amount.replace(/^-?/, "$&¥"),
+    yen: (amount: string): string => amount.replace(/^[-−]?/, "$&¥"),
     hours: (hours: string): string => `${hours} h`,
   },
   dates: {
@@ -48,6 +48,9 @@ export const common = {
     withWeekday: (day: string, weekday: number): string => `${WEEKDAYS[weekday]}, ${day}`,
     withYear: (day: string, year: number): string => `${day}, ${year}`,
     range: (from: string, to: string): string => `${from} – ${to}`,
+    /** A `YYYY-MM-DD` date as a field shows it. */
+    inField: (date: string): string => date,
+    pattern: "YYYY-MM-DD",
     date: "Date",
     pickDate: "Pick from the calendar",
     pickMonth: "Pick a month",
@@ -79,6 +82,6 @@ export const common = {
     "clock-in-too-late": "Clock-in must be before 24:00",
     "shift-too-long": "A shift must be under 24 hours",
     "same-times": "Clock-in and clock-out are the same",
-    "break-too-long": "The break is longer than the shift",
+    "break-too-long": "The break must be shorter than the shift",
   },
 };

@@ -1,3 +1,5 @@
+import { hoursAndMinutes } from "../hoursAndMinutes";
+
 export const tools = {
   margin: {
     mode: "Third field",
@@ -18,7 +20,10 @@ export const tools = {
     regular: "Regular hours",
     worked: "Hours worked",
     overtime: "Overtime",
-    hint: "Type 845 for 8:45. An earlier clock-out means the next day.",
+    hint: "Type 845 for 8:45. The break is in minutes.",
+    nextDayMark: "+1 day",
+    /** A length of time that cannot be taken for a time of day. */
+    length: (minutes: number): string => hoursAndMinutes(minutes, " h", " min").join(" "),
     nextDay: (time: string): string => `${time} (next day)`,
   },
   conversion: {

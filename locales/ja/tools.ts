@@ -1,4 +1,5 @@
 import type { tools as english } from "../en/tools";
+import { hoursAndMinutes } from "../hoursAndMinutes";
 
 export const tools: typeof english = {
   margin: {
@@ -8,11 +9,11 @@ export const tools: typeof english = {
     price: "売価",
     profit: "粗利",
     workedOut: "計算結果",
-    hint: "どれか2つを入力すると、残りを計算します。",
+    hint: "2つ入力すると、残りを計算します。",
     send: "電卓へ送る",
   },
   time: {
-    tabs: { keypad: "たし算・ひき算", shift: "勤務時間" },
+    tabs: { keypad: "時間の加減算", shift: "勤務時間" },
     clockIn: "出勤",
     clockOut: "退勤",
     break: "休憩",
@@ -20,7 +21,9 @@ export const tools: typeof english = {
     regular: "所定労働時間",
     worked: "実働時間",
     overtime: "残業時間（所定外）",
-    hint: "8:45は845と入力します。出勤より早い退勤は翌日になります。",
+    hint: "8:45は845、休憩は分単位で入力します。",
+    nextDayMark: "翌日",
+    length: (minutes) => hoursAndMinutes(minutes, "時間", "分").join(""),
     nextDay: (time) => `翌${time}`,
   },
   conversion: {

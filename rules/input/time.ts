@@ -4,8 +4,8 @@ import { toAscii } from "./text";
 
 function toMinutes(text: string): Reading<number> {
   if (/^\d+$/.test(text)) {
-    // A lone 9 is 0:09 by the digit rule, but whoever types it in a form means nine o'clock.
-    const couldBeHour = text.length <= 2 && Number(text) >= 1 && Number(text) <= 24;
+    // By the digit rule a lone 9 or 26 is minutes, but whoever types it in a form means hours.
+    const couldBeHour = text.length <= 2 && Number(text) > 0;
     return couldBeHour ? refuse("hour-or-minutes") : digitsToMinutes(text);
   }
   if (/^\d*[.,]\d+/.test(text)) return refuse("point-in-time");

@@ -24,6 +24,12 @@ export function localDate(instant: number | string): string {
   return writeDate({ year: at.getFullYear(), month: at.getMonth() + 1, day: at.getDate() });
 }
 
+/** The minutes from midnight on the device's own clock at an instant. */
+export function localTime(instant: string): number {
+  const at = new Date(instant);
+  return at.getHours() * 60 + at.getMinutes();
+}
+
 export function dayNumber(date: string): number {
   const { year, month, day } = dateParts(date);
   return Date.UTC(year, month - 1, day) / MS_A_DAY;

@@ -9,7 +9,8 @@ export interface Shift {
   breakMin: number;
 }
 
-export type ShiftField = keyof Shift;
+export const SHIFT_FIELDS = ["inMin", "outMin", "breakMin"] as const;
+export type ShiftField = (typeof SHIFT_FIELDS)[number];
 
 export function crossesMidnight({ inMin, outMin }: Shift): boolean {
   return outMin < inMin;
@@ -62,6 +63,12 @@ export function readShift(texts: Record<ShiftField, string>): FormReading<Shift,
   if (spanMinutes(value) >= MINUTES_A_DAY) {
     return { value: null, problems: { outMin: "shift-too-long" } };
   }
-  if (workedMinutes(value) < 0) return { value: null, problems: { breakMin: "break-too-long" } };
+  if (workedMinutes(value) <= 0) return { value: null, problems: { breakMin: "break-too-long" } };
   return { value: { ...value, outMin: value.outMin % MINUTES_A_DAY }, problems };
+}
+
+/** Whether the typed clock-out was read as the next day's, whatever the break. */
+export function endsNextDay(texts: Record<ShiftField, string>): boolean {
+  const { value } = readShift({ ...texts, breakMin: "" });
+  return value !== null && crossesMidnight(value);
 }
