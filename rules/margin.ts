@@ -1,5 +1,5 @@
 import { notNegative, positive, readNumber } from "./input/number";
-import { accept, andThen, type Problems, type Reading, readFields, refuse } from "./input/reading";
+import { accept, andThen, type Problems, type Reading, refuse } from "./input/reading";
 import { Decimal, fitDisplay, plain } from "./number/decimal";
 import { type Rounding, roundToYen } from "./number/rounding";
 
@@ -13,7 +13,7 @@ export type MarginMode = (typeof MARGIN_MODES)[number];
 export interface MarginForm {
   mode: MarginMode;
   texts: Record<MarginField, string>;
-  /** The fields that the user has edited, latest last. */
+  /** The fields that the user gave, two at most and latest last. The others are empty. */
   edited: MarginField[];
 }
 
@@ -25,21 +25,33 @@ export const BLANK_MARGIN_FORM: MarginForm = {
 
 const HUNDRED = new Decimal(100);
 
-/** An emptied field stops counting as an input once the user moves on to another. */
+/** A margin as a cost ratio, or a cost ratio as a margin. */
+function complement(percent: Decimal): Decimal {
+  return HUNDRED.minus(percent);
+}
+
+/**
+ * One other field stays beside the edited one: a typed cost, or else the one edited last. The text
+ * of the third is forgotten, so that nothing unseen can come back.
+ */
 export function editMargin(form: MarginForm, field: MarginField, text: string): MarginForm {
   const others = form.edited.filter((other) => other !== field && form.texts[other].trim());
-  return { ...form, texts: { ...form.texts, [field]: text }, edited: [...others, field] };
+  const kept = others.includes("cost") ? "cost" : others.at(-1);
+  const texts = { ...BLANK_MARGIN_FORM.texts, [field]: text };
+  if (!kept) return { ...form, texts, edited: [field] };
+  return { ...form, texts: { ...texts, [kept]: form.texts[kept] }, edited: [kept, field] };
 }
 
 /** A typed percentage is restated, so that the switch changes no price. */
 export function switchMarginMode(form: MarginForm, mode: MarginMode): MarginForm {
   const typed = readNumber(form.texts.percent, "percent");
   if (mode === form.mode || !typed.ok) return { ...form, mode };
-  return { ...form, mode, texts: { ...form.texts, percent: plain(HUNDRED.minus(typed.value)) } };
+  return { ...form, mode, texts: { ...form.texts, percent: plain(complement(typed.value)) } };
 }
 
 export interface MarginAnswer {
-  /** The value of the worked-out field. */
+  /** The field that the other two give. */
+  field: MarginField;
   value: Decimal;
   profit: Decimal;
   /** The percentage that the third field does not show. */
@@ -47,52 +59,61 @@ export interface MarginAnswer {
 }
 
 export interface MarginSolution {
-  /** The field that the other two give, once there are two. */
-  worked: MarginField | null;
   answer: MarginAnswer | null;
   problems: Problems<MarginField>;
 }
 
-/** The percent field as a cost ratio, whichever mode it is in. */
-function readRatio({ mode, texts }: MarginForm): Reading<Decimal> {
-  return andThen(readNumber(texts.percent, "percent"), (percent) => {
-    if (mode === "ratio") return positive(percent);
-    return percent.lt(HUNDRED) ? accept(HUNDRED.minus(percent)) : refuse("margin-too-high");
-  });
+function readInputs({ mode, texts }: MarginForm): Record<MarginField, Reading<Decimal>> {
+  return {
+    cost: andThen(readNumber(texts.cost, "amount"), notNegative),
+    price: andThen(readNumber(texts.price, "amount"), positive),
+    percent: andThen(readNumber(texts.percent, "percent"), (percent) => {
+      if (mode === "ratio") return positive(percent);
+      return percent.lt(HUNDRED) ? accept(percent) : refuse("margin-too-high");
+    }),
+  };
 }
 
 type Figures = Record<MarginField, Decimal>;
 
+/** All three figures from the two that can be read. */
 function complete(
-  { cost, price, percent }: Figures,
-  worked: MarginField,
+  { cost, price, percent }: Partial<Figures>,
+  mode: MarginMode,
   rounding: Rounding,
-): Figures {
-  if (worked === "percent") return { cost, price, percent: cost.times(HUNDRED).div(price) };
-  return worked === "price"
-    ? { cost, percent, price: roundToYen(cost.times(HUNDRED).div(percent), rounding) }
-    : { price, percent, cost: roundToYen(price.times(percent).div(HUNDRED), rounding) };
+): Figures | null {
+  const ratio = percent && (mode === "ratio" ? percent : complement(percent));
+  if (cost && price) {
+    // The margin is what gets rounded in either mode, so the two add up to 100.
+    const margin = price.minus(cost).times(HUNDRED).div(price).toDecimalPlaces(2);
+    return { cost, price, percent: mode === "margin" ? margin : complement(margin) };
+  }
+  if (cost && ratio) {
+    return { cost, percent, price: roundToYen(cost.times(HUNDRED).div(ratio), rounding) };
+  }
+  if (price && ratio) {
+    return { price, percent, cost: roundToYen(price.times(ratio).div(HUNDRED), rounding) };
+  }
+  return null;
 }
 
 export function solveMargin(form: MarginForm, rounding: Rounding): MarginSolution {
-  const inputs = form.edited.slice(-2);
-  const worked = inputs.length < 2 ? undefined : MARGIN_FIELDS.find((f) => !inputs.includes(f));
-  const { value: given, problems } = readFields<Figures>({
-    cost: andThen(readNumber(form.texts.cost, "amount"), notNegative),
-    price: andThen(readNumber(form.texts.price, "amount"), positive),
-    percent: readRatio(form),
-    // The worked-out field's old text takes no part.
-    ...(worked && { [worked]: accept(HUNDRED) }),
-  });
-  if (!worked || !given) return { worked: worked ?? null, answer: null, problems };
+  const readings = readInputs(form);
+  const given: Partial<Figures> = {};
+  const problems: Problems<MarginField> = {};
+  for (const field of form.edited) {
+    const reading = readings[field];
+    if (reading.ok) given[field] = reading.value;
+    else problems[field] = reading.problem;
+  }
+  const figures = complete(given, form.mode, rounding);
+  const worked = MARGIN_FIELDS.find((field) => !given[field]);
+  if (!figures || !worked) return { answer: null, problems };
 
-  const { cost, price, percent: ratio } = complete(given, worked, rounding);
-  const percents = [HUNDRED.minus(ratio), ratio].map((percent) => percent.toDecimalPlaces(2));
-  const [percent, otherPercent] = (form.mode === "margin" ? percents : percents.reverse()) as [
-    Decimal,
-    Decimal,
-  ];
-  const value = fitDisplay({ cost, price, percent }[worked]);
-  if (!value) return { worked, answer: null, problems: { [worked]: "result-too-large" } };
-  return { worked, answer: { value, profit: price.minus(cost), otherPercent }, problems };
+  const value = fitDisplay(figures[worked]);
+  if (!value) return { answer: null, problems: { [worked]: "result-too-large" } };
+  const shown: Figures = { ...figures, [worked]: value };
+  const { cost, price, percent } = shown;
+  const profit = price.minus(cost);
+  return { answer: { field: worked, value, profit, otherPercent: complement(percent) }, problems };
 }

@@ -6,10 +6,11 @@ import { Group } from "@/components/base/Group";
 import { ValueRow } from "@/components/base/Rows";
 import { Segmented } from "@/components/base/Segmented";
 import { TextAction } from "@/components/base/TextAction";
+import { useAnnounceOnPause } from "@/components/base/typingPause";
 import { NumberField, SIGNED_KEYBOARD } from "@/components/form/ReadField";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
-import { MARGIN_FIELDS, MARGIN_MODES, solveMargin } from "@/rules/margin";
+import { MARGIN_FIELDS, MARGIN_MODES, type MarginField, solveMargin } from "@/rules/margin";
 import { plain } from "@/rules/number/decimal";
 import { formatNumber } from "@/rules/number/format";
 import { sendToCalculator } from "@/state/calculator";
@@ -20,9 +21,15 @@ import { open } from "./routes";
 
 export function MarginScreen(): ReactElement {
   const t = useText();
-  const form = useMargin();
+  const form = useMargin((state) => state.form);
   const rounding = useSettings((settings) => settings.rounding);
-  const { worked, answer, problems } = solveMargin(form, rounding);
+  const { answer, problems } = solveMargin(form, rounding);
+  const labelOf = (field: MarginField): string =>
+    field === "percent" ? t.margin.modes[form.mode] : t.margin[field];
+  const unitOf = (field: MarginField): string => (field === "percent" ? "%" : t.common.yenUnit);
+  useAnnounceOnPause(
+    answer && `${labelOf(answer.field)} ${formatNumber(answer.value)} ${unitOf(answer.field)}`,
+  );
   const send = (): void => {
     if (answer) sendToCalculator(plain(answer.value));
     open("Calculator");
@@ -44,13 +51,11 @@ export function MarginScreen(): ReactElement {
           {MARGIN_FIELDS.map((field) => (
             <NumberField
               key={field}
-              label={field === "percent" ? t.margin.modes[form.mode] : t.margin[field]}
-              suffix={field === "percent" ? "%" : t.common.yenUnit}
+              label={labelOf(field)}
+              suffix={unitOf(field)}
               keyboardType={field === "percent" ? SIGNED_KEYBOARD : "decimal-pad"}
-              value={
-                field !== worked ? form.texts[field] : answer ? formatNumber(answer.value) : ""
-              }
-              badge={field === worked && answer ? t.margin.workedOut : undefined}
+              value={field === answer?.field ? formatNumber(answer.value) : form.texts[field]}
+              badge={field === answer?.field ? t.margin.workedOut : undefined}
               problem={problems[field]}
               onChangeText={(text) => typeInMargin(field, text)}
             />

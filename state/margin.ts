@@ -11,16 +11,20 @@ import {
 
 import { allow } from "./access";
 
-export const useMargin = create<MarginForm>(() => BLANK_MARGIN_FORM);
+export const useMargin = create<{ form: MarginForm }>(() => ({ form: BLANK_MARGIN_FORM }));
+
+function change(to: (form: MarginForm) => MarginForm): void {
+  useMargin.setState(({ form }) => ({ form: to(form) }));
+}
 
 export function typeInMargin(field: MarginField, text: string): void {
-  if (allow("Margin")) useMargin.setState((form) => editMargin(form, field, text));
+  if (allow("Margin")) change((form) => editMargin(form, field, text));
 }
 
 export function chooseMarginMode(mode: MarginMode): void {
-  useMargin.setState((form) => switchMarginMode(form, mode));
+  change((form) => switchMarginMode(form, mode));
 }
 
 export function clearMargin(): void {
-  useMargin.setState(({ mode }) => ({ ...BLANK_MARGIN_FORM, mode }));
+  change(({ mode }) => ({ ...BLANK_MARGIN_FORM, mode }));
 }

@@ -48,3 +48,33 @@ test("Conversion links its fields both ways, and a run of 0 gets a message", asy
   await app.fill({ Rise: "1", Run: "0" });
   await expect(app.text("This must be more than 0")).toBeVisible();
 });
+
+test("Shift shows how it read a clock-out and a break, refuses bare hours, and clears", async ({
+  app,
+}) => {
+  await app.menu("TimeMode");
+  await app.radio("Shift").tap();
+  await app.fill({ "Clock-in": "1700", "Clock-out": "2600", Break: "100", "Regular hours": "40" });
+  await expect(app.text("+1 day")).toBeVisible();
+  await expect(app.text(/^1 h 40 min$/)).toBeVisible();
+  await expect(app.text("Hours or minutes?")).toBeVisible();
+  await expect(app.id(/^shift-/)).toHaveText(["7:20 (7.33 h)", "–"]);
+  await app.tap("Clear");
+  for (const label of ["Clock-in", "Clock-out", "Break", "Regular hours"]) {
+    await expect(app.field(label)).toHaveValue("");
+  }
+});
+
+test("Margin keeps a typed cost under a rounder price, and shows a loss with its sign", async ({
+  app,
+}) => {
+  await app.menu("Margin");
+  await app.fill({ Cost: "1000", Margin: "30", Price: "1500" });
+  await expect(app.field("Cost")).toHaveValue("1000");
+  await expect(app.field("Margin")).toHaveValue("33.33");
+  await app.fill({ Price: "800" });
+  await expect(app.field("Margin")).toHaveValue("−25");
+  await expect(app.text("−¥200")).toBeVisible();
+  await app.fill({ Margin: "−2" });
+  await expect(app.field("Price")).toHaveValue("980");
+});

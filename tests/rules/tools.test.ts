@@ -3,13 +3,17 @@ import { BLANK_MARGIN_FORM, editMargin, solveMargin, switchMarginMode } from "@/
 import { Decimal, plain } from "@/rules/number/decimal";
 
 /** Plays `field=text` edits and `mode` switches. */
-function margin(script, rounding = "nearest") {
-  const form = script.split(" ").reduce((held, step) => {
+function play(script) {
+  return script.split(" ").reduce((held, step) => {
     const [field, text] = step.split("=");
     return text === undefined ? switchMarginMode(held, field) : editMargin(held, field, text);
   }, BLANK_MARGIN_FORM);
-  const { worked, answer, problems } = solveMargin(form, rounding);
-  return answer ? `${worked}=${plain(answer.value)}` : Object.entries(problems).flat().join(" ");
+}
+
+function margin(script, rounding = "nearest") {
+  const { answer, problems } = solveMargin(play(script), rounding);
+  if (!answer) return Object.entries(problems).flat().join(" ");
+  return `${answer.field}=${plain(answer.value)}`;
 }
 
 test.each([
@@ -20,7 +24,8 @@ test.each([
   ["ratio cost=800 price=1231", "percent=64.99"],
   ["cost=1200 price=1000", "percent=-20"],
   ["cost=1200 percent=-20", "price=1000"],
-  ["cost=1000 percent=30 price=2000", "cost=1400"],
+  ["price=2000 percent=25 cost=1200", "price=1600"],
+  ["cost=1000 price=1500 cost= percent=30", "cost=1050"],
   ["cost=1000 percent=30 price=2000 cost=500", "percent=75"],
   ["cost=1000 percent=30 percent= price=2000", "percent=50"],
   ["cost=1000 percent=30 ratio", "price=1429"],
@@ -31,6 +36,32 @@ test.each([
   ["cost=999999999999 percent=50", "price result-too-large"],
 ])("Margin: %s gives %s", (script, expected) => {
   expect(margin(script)).toBe(expected);
+});
+
+test("a typed cost is never overwritten: a new price gives the margin, a new margin the price", () => {
+  expect(margin("cost=1000 percent=30 price=1500")).toBe("percent=33.33");
+  expect(margin("cost=1000 percent=30 price=1500 percent=50")).toBe("price=2000");
+  expect(margin("cost=1000 percent=30 price=2000 price= percent=40")).toBe("price=1667");
+});
+
+test("a figure that was replaced by a worked-out one never comes back", () => {
+  expect(play("cost=1000 percent=30 price=2000 price=").texts).toEqual({
+    cost: "1000",
+    price: "",
+    percent: "",
+  });
+  expect(margin("price=2000 percent=25 cost=1200 cost= percent=40")).toBe("");
+});
+
+test("margin and cost ratio add up to 100, and are the same in either mode", () => {
+  const percents = (script) => {
+    const { value, otherPercent } = solveMargin(play(script), "nearest").answer;
+    return [value, otherPercent].map(plain);
+  };
+  expect(percents("cost=799 price=800")).toEqual(["0.13", "99.87"]);
+  expect(percents("ratio cost=799 price=800")).toEqual(["99.87", "0.13"]);
+  expect(percents("cost=100001 price=100000")).toEqual(["0", "100"]);
+  expect(percents("cost=1000 percent=30.125")).toEqual(["1431", "69.875"]);
 });
 
 test("Margin rounds money by the setting", () => {
