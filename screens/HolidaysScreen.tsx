@@ -24,7 +24,8 @@ function HolidayCard({ holiday }: { holiday: Holiday }): ReactElement {
   const t = useText();
   const day = fullDayText(holiday.date, t);
   const remove = async (): Promise<void> => {
-    if (await deleteHoliday(holiday.date)) toast({ text: t.common.deletedNamed(day) });
+    if (!(await deleteHoliday(holiday.date))) return;
+    toast({ text: t.common.deletedNamed(day), undo: () => void storeHoliday(holiday) });
   };
   return (
     <ListCard
@@ -55,7 +56,7 @@ export function HolidaysScreen(): ReactElement {
     <Page title={t.holidays.title}>
       <Form buttons={<Button grow label={t.common.add} onPress={add} />}>
         <Group caption={t.holidays.hint}>
-          <DateField placeholder="YYYY-MM-DD" {...bindField(form, "date")} />
+          <DateField {...bindField(form, "date")} />
           <ReadField
             label={t.holidays.label}
             placeholder={t.common.optional}

@@ -43,6 +43,8 @@ export function PersonDetailScreen({
     >
       <MonthPicker month={month} dates={dates} onChange={(choice) => showPeriod(person, choice)} />
       <CardList
+        key={month}
+        testID="entry-list"
         data={hours.rows}
         keyExtractor={(row) => row.entry.id}
         ListEmptyComponent={

@@ -4,6 +4,7 @@ import { shallow } from "zustand/shallow";
 import { Button } from "@/components/base/Button";
 import { Form } from "@/components/base/Form";
 import { Group } from "@/components/base/Group";
+import { Notice } from "@/components/base/Notice";
 import { ControlRow } from "@/components/base/Rows";
 import { Segmented } from "@/components/base/Segmented";
 import { toast } from "@/components/base/Toast";
@@ -52,6 +53,7 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
       <Form
         buttons={<Button grow label={t.common.save} locked={locked} onPress={() => once(save)} />}
       >
+        {locked && <Notice text={t.entries.readOnly} />}
         <Group>
           <ReadField label={t.people.name} autoFocus={!person} {...bindField(form, "name")} />
           <ControlRow label={t.people.closingDay}>

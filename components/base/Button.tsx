@@ -24,6 +24,8 @@ interface Props {
   locked?: boolean;
   /** Takes a share of a row's spare width. */
   grow?: boolean;
+  /** Tapping it twice is meant. */
+  repeats?: boolean;
 }
 
 export function Button({
@@ -33,6 +35,7 @@ export function Button({
   disabled,
   locked,
   grow,
+  repeats,
 }: Props): ReactElement {
   const t = useText();
   const { box, text, icon } = LOOKS[look];
@@ -41,13 +44,14 @@ export function Button({
       role="button"
       aria-label={locked ? t.common.locked(label) : label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1 rounded-xl px-2.5 py-2 active:opacity-60 ${box} ${grow ? "grow" : ""} ${disabled ? "opacity-40" : ""}`}
+      className={`min-h-12 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-xl px-2.5 py-2 active:opacity-60 max-[359px]:px-1.5 ${box} ${grow ? "grow" : ""} ${disabled ? "opacity-40" : ""}`}
     >
       {locked && <Icon name="lock" size={14} color={icon} />}
       <Text
         maxFontSizeMultiplier={1.6}
-        className={`shrink text-center text-[15px] font-semibold ${text}`}
+        className={`shrink text-center text-[15px] font-semibold max-[359px]:text-[14px] ${text}`}
       >
         {label}
       </Text>

@@ -6,7 +6,7 @@ import { Icon } from "./Icon";
 
 export interface Message {
   text: string;
-  /** What went wrong in detail, under the text. */
+  /** The details, such as what went wrong, under the text. */
   cause?: string;
   danger?: boolean;
 }

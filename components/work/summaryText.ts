@@ -57,7 +57,7 @@ export function summaryWords(
       ...(overlapDates.size > 0 ? [t.summary.overlaps([...overlapDates].join(" / "))] : []),
       ...(isIncomplete ? [t.summary.incomplete] : []),
     ],
-    notes: [t.summary.exclusions, t.summary.basis],
+    notes: t.summary.notes,
   };
 }
 

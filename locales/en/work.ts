@@ -26,6 +26,10 @@ export const work = {
   },
   entries: {
     title: "Work Entry",
+    adding: { title: "New entry", skip: "Skip day" },
+    correcting: { title: "Correct entry", skip: "Skip day" },
+    replaces: (entry: string): string => `Saving replaces ${entry}`,
+    readOnly: "The trial has ended, so work records are read-only.",
     add: "Add entry",
     empty: "No entries in this period",
     emptyHint: "Add the first day from the time card.",
@@ -34,7 +38,6 @@ export const work = {
     overlapping: "Overlaps another entry",
     overlapsWith: (entry: string): string => `Overlaps the entry on ${entry}`,
     saveAndNext: "Save & next day",
-    skipDay: "Skip day",
     done: "Done",
     deleteTitle: "Delete this entry?",
     doubts: {
@@ -62,10 +65,11 @@ export const work = {
     overlaps: (days: string): string =>
       `Entries overlap on ${days}. Their hours count twice until corrected.`,
     incomplete: "Some stored data could not be read, so these figures may be incomplete.",
-    exclusions:
+    notes: [
       "The estimate leaves out overtime beyond 60 hours a month, holiday premiums, taxes and insurance.",
-    basis:
-      "Weeks run Monday to Sunday at 40 hours. The person's current wages apply to every period.",
+      "Weeks run Monday to Sunday at 40 hours. Breaks are not taken out of night hours.",
+      "The person's current wages and closing day apply to every period.",
+    ],
     shareText: "Share text",
     saveCsv: "Save CSV",
     csvHeader: ["person", "date", "in", "out", "break", "worked", "night", "overtime"],

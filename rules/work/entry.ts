@@ -23,10 +23,6 @@ export type DatedShift = Shift & Pick<WorkEntry, "date">;
 export type EntryField = ShiftField | "date";
 export type EntryForm = Record<EntryField, string>;
 
-export function blankEntryForm(date: string): EntryForm {
-  return { date, inMin: "", outMin: "", breakMin: "" };
-}
-
 export function entryForm({ date, inMin, outMin, breakMin }: DatedShift): EntryForm {
   return { date, inMin: formatClock(inMin), outMin: formatClock(outMin), breakMin: `${breakMin}` };
 }

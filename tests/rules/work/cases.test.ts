@@ -20,33 +20,54 @@ function summary(entries, fields = {}, month = "2027-01") {
 
 test.each(
   [
-    ["1d 8:00 7:00 0:00 | 8000 1750 0 0 9750", [entry("2027-01-03", "22:00", "6:00")]],
-    ["1d 6:00 6:00 0:00 | 6000 1500 0 0 7500", [entry("2027-01-04", "22:00", "5:00", 60)]],
-    ["1d 5:00 1:00 0:00 | 5000 250 0 0 5250", [entry("2027-01-04", "4:00", "9:00")]],
     [
+      "night hours are counted across midnight",
+      "1d 8:00 7:00 0:00 | 8000 1750 0 0 9750",
+      [entry("2027-01-03", "22:00", "6:00")],
+    ],
+    [
+      "night hours are never more than the hours worked",
+      "1d 6:00 6:00 0:00 | 6000 1500 0 0 7500",
+      [entry("2027-01-04", "22:00", "5:00", 60)],
+    ],
+    [
+      "the early morning counts as night",
+      "1d 5:00 1:00 0:00 | 5000 250 0 0 5250",
+      [entry("2027-01-04", "4:00", "9:00")],
+    ],
+    [
+      "two entries on one date share its 8 hours and its transport",
       "1d 9:30 0:00 1:30 | 9500 0 375 500 10375",
       [entry("2027-01-04", "17:00", "21:30"), entry("2027-01-04", "9:00", "14:00")],
       { transportPerDay: 500 },
     ],
-    ["6d 54:00 0:00 14:00 | 54000 0 3500 0 57500", days("2027-01-04", 6, "9:00", "19:00", 60)],
     [
+      "weekly overtime leaves out what is already daily overtime",
+      "6d 54:00 0:00 14:00 | 54000 0 3500 0 57500",
+      days("2027-01-04", 6, "9:00", "19:00", 60),
+    ],
+    [
+      "a week's days before the period count toward its 40 hours",
       "3d 24:00 0:00 8:00 | 24000 0 2000 0 26000",
       days("2027-03-29", 6, "9:00", "18:00", 60),
       {},
       "2027-04",
     ],
     [
+      "a week's days after the period add no overtime to it",
       "3d 24:00 0:00 0:00 | 24000 0 0 0 24000",
       days("2027-03-29", 6, "9:00", "18:00", 60),
       {},
       "2027-03",
     ],
     [
+      "a pay line is summed exactly and rounded down once",
       "3d 15:03 0:00 0:00 | 18511 0 0 0 18511",
       days("2027-01-04", 3, "9:00", "14:01"),
       { wageRegular: 1230 },
     ],
     [
+      "each shift is paid at the wage of the date on which it starts",
       "3d 10:00 4:00 0:00 | 10800 1000 0 0 11800",
       [
         entry("2027-01-08", "20:00", "2:00"),
@@ -55,29 +76,36 @@ test.each(
       ],
       { wageWeekend: 1100, wageHoliday: 1300 },
     ],
-    ["1d 1:00 0:00 0:00 | null", [entry("2027-01-04", "9:00", "10:00")], { wageRegular: null }],
     [
+      "with no wage there is no pay",
+      "1d 1:00 0:00 0:00 | null",
+      [entry("2027-01-04", "9:00", "10:00")],
+      { wageRegular: null },
+    ],
+    [
+      "a day that no wage covers hides the pay",
       "1d 1:00 0:00 0:00 | null",
       [entry("2027-01-04", "9:00", "10:00")],
       { wageRegular: null, wageWeekend: 1100 },
     ],
     [
+      "a weekend wage alone pays a weekend",
       "1d 1:00 0:00 0:00 | 1100 0 0 0 1100",
       [entry("2027-01-09", "9:00", "10:00")],
       { wageRegular: null, wageWeekend: 1100 },
     ],
-    ["0d 0:00 0:00 0:00 | 0 0 0 0 0", []],
-  ].map(([expected, ...given]) => [expected, given]),
-)("%s", (expected, given) => {
+    ["an empty period is all zeros", "0d 0:00 0:00 0:00 | 0 0 0 0 0", []],
+  ].map(([rule, expected, ...given]) => [rule, expected, given]),
+)("%s", (_rule, expected, given) => {
   expect(summary(...given)).toBe(expected);
 });
 
 test.each([
-  ["2027-01", 20, "2026-12-21", "2027-01-20"],
-  ["2027-03", 25, "2027-02-26", "2027-03-25"],
-  ["2028-02", "end", "2028-02-01", "2028-02-29"],
-  ["2027-12", "end", "2027-12-01", "2027-12-31"],
-])("%s closing on %s runs from %s to %s", (month, closingDay, from, to) => {
+  ["a period starts the day after the last closing day", "2027-01", 20, "2026-12-21", "2027-01-20"],
+  ["a period runs over a short February", "2027-03", 25, "2027-02-26", "2027-03-25"],
+  ["month end takes in a leap day", "2028-02", "end", "2028-02-01", "2028-02-29"],
+  ["month end is the calendar month", "2027-12", "end", "2027-12-01", "2027-12-31"],
+])("%s", (_rule, month, closingDay, from, to) => {
   expect(periodOf(month, closingDay)).toEqual({ from, to });
   expect([payMonthOf(from, closingDay), payMonthOf(to, closingDay)]).toEqual([month, month]);
 });
