@@ -1,53 +1,95 @@
-import { useFocusEffect } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useFocusEffect, useNavigationState } from "@react-navigation/native";
+import { type ReactElement, useCallback, useEffect, useRef } from "react";
+import { type FlatList, View } from "react-native";
 
 import { CardList } from "@/components/base/CardList";
 import { EmptyState } from "@/components/base/EmptyState";
+import { Segmented } from "@/components/base/Segmented";
 import { headingText } from "@/components/dates/dateText";
+import { ClearHistoryAction } from "@/components/history/ClearHistoryAction";
 import { HistoryCard } from "@/components/history/HistoryCard";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
 import type { HistoryItem } from "@/rules/history";
 import { localDate } from "@/rules/time/calendar";
-import { refreshHistory, showOlderHistory, useHistory } from "@/state/history";
+import { showNewestHistory, showOlderHistory, showStarredOnly, useHistory } from "@/state/history";
 
 import { navigator } from "./routes";
 
-function refresh(): void {
-  void refreshHistory();
-}
-
-function openDetail(item: HistoryItem): void {
-  navigator.navigate("HistoryDetail", { item });
-}
+const FILTERS = ["all", "starred"] as const;
 
 export function HistoryScreen(): ReactElement {
   const t = useText();
-  const { list, today } = useHistory();
-  useFocusEffect(refresh);
+  const items = useHistory((state) => state.list?.items);
+  const today = useHistory((state) => state.today);
+  const filter = useHistory((state) => (state.starredOnly ? "starred" : "all"));
+  const list = useRef<FlatList<HistoryItem>>(null);
+  const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+
+  // The list keeps its place while one of its rows is open. Any other return starts at the newest.
+  const isRowOpen = useRef(false);
+  const tabIndex = useNavigationState((tabs) => tabs.index);
+  useEffect(() => {
+    isRowOpen.current = false;
+  }, [tabIndex]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isRowOpen.current) {
+        toTop();
+        void showNewestHistory();
+      }
+      isRowOpen.current = false;
+    }, [toTop]),
+  );
+  const openRow = (item: HistoryItem): void => {
+    isRowOpen.current = true;
+    navigator.navigate("HistoryDetail", { item });
+  };
+
+  if (!items) return <Page isTab title={t.screens.History} />;
+  const canClear = filter === "all" && items.length > 0;
   return (
-    <Page isTab title={t.screens.History}>
-      {list && (
-        <CardList
-          testID="history-list"
-          data={list.items}
-          onEndReached={showOlderHistory}
-          ListEmptyComponent={
-            <EmptyState icon="history" title={t.history.empty} hint={t.history.emptyHint} />
-          }
-          renderItem={({ item, index }) => {
-            const [date, above] = [localDate(item.createdAt), list.items[index - 1]];
-            const startsDay = !above || localDate(above.createdAt) !== date;
-            return (
-              <HistoryCard
-                item={item}
-                heading={startsDay ? headingText(date, today, t) : null}
-                onOpen={openDetail}
-              />
-            );
+    <Page
+      isTab
+      title={t.screens.History}
+      action={canClear && <ClearHistoryAction onClear={toTop} />}
+    >
+      <View className="px-4 pb-2">
+        <Segmented
+          label={t.history.filter}
+          options={FILTERS}
+          value={filter}
+          nameOf={(name) => t.history.filters[name]}
+          onChange={(name) => {
+            toTop();
+            void showStarredOnly(name === "starred");
           }}
         />
-      )}
+      </View>
+      <CardList
+        ref={list}
+        testID="history-list"
+        data={items}
+        onEndReached={showOlderHistory}
+        ListEmptyComponent={
+          filter === "all" ? (
+            <EmptyState icon="history" title={t.history.empty} hint={t.history.emptyHint} />
+          ) : (
+            <EmptyState icon="star-border" title={t.history.noStars} hint={t.history.noStarsHint} />
+          )
+        }
+        renderItem={({ item, index }) => {
+          const [date, above] = [localDate(item.createdAt), items[index - 1]];
+          const startsDay = !above || localDate(above.createdAt) !== date;
+          return (
+            <HistoryCard
+              item={item}
+              heading={startsDay ? headingText(date, today, t) : null}
+              onOpen={openRow}
+            />
+          );
+        }}
+      />
     </Page>
   );
 }

@@ -4,10 +4,13 @@ import { View } from "react-native";
 import { SectionTitle } from "@/components/base/Caption";
 import { IconButton } from "@/components/base/IconButton";
 import { ListCard } from "@/components/base/ListCard";
+import { toast } from "@/components/base/Toast";
 import { useText } from "@/locales/TextProvider";
 import { type HistoryItem, resultText } from "@/rules/history";
+import { localTime } from "@/rules/time/calendar";
+import { formatClock } from "@/rules/time/clock";
 import { allow } from "@/state/access";
-import { changeRow } from "@/state/history";
+import { changeRow, useHistory } from "@/state/history";
 
 import { formulaSummary } from "./formulaSummary";
 
@@ -18,20 +21,28 @@ interface Props {
   onOpen: (item: HistoryItem) => void;
 }
 
+/** The row may have been corrected since its star came off. */
+function starAgain(item: HistoryItem): void {
+  const listed = useHistory.getState().list?.items.find(({ id }) => id === item.id);
+  void changeRow(listed ?? item, { saved: true });
+}
+
 export const HistoryCard = memo(function HistoryCard({
   item,
   heading,
   onOpen,
 }: Props): ReactElement {
   const t = useText();
-  const unstar = (): void => {
-    if (allow("change-history")) void changeRow(item, { saved: false });
+  const unstar = async (): Promise<void> => {
+    if (!allow("change-history") || !(await changeRow(item, { saved: false }))) return;
+    toast({ text: t.history.unstarred, undo: () => starAgain(item) });
   };
+  const time = formatClock(localTime(item.createdAt));
   const card = (
     <ListCard
       testID="history-row"
       title={formulaSummary(item, t)}
-      detail={item.note}
+      detail={item.note ? `${time} · ${item.note}` : time}
       amount={resultText(item.mode, item.result)}
       trailing={
         item.saved && (

@@ -1,5 +1,5 @@
 import { storeWith } from "../support/database";
-import { person } from "../support/records";
+import { historyItem, person, range } from "../support/records";
 import { launch } from "./support/launch";
 
 test("Tax Totals, Time Mode, Margin and Conversion work", async () => {
@@ -43,6 +43,64 @@ test("Work Entry keeps its fields and buttons above the keyboard, and picks a da
   await app.fill({ "Clock-in": "900", "Clock-out": "1700" });
   await app.tap("Save & next day");
   expect(app.screen.getByLabelText("Date").props.value).toBe("2027-01-09");
+});
+
+test("a missing clock-out stays marked when the focus leaves a time that is then echoed", async () => {
+  const app = await launch({ store: await storeWith({ persons: [person("p1")] }) });
+  await app.tab("WorkRecords");
+  await app.tap(/Name p1/);
+  await app.tap("Add entry");
+  await app.fill({ "Clock-in": "900" });
+  await app.tap("Save");
+  await app.fire(app.screen.getByLabelText("Clock-in"), "blur");
+  expect(app.screen.getByLabelText("Clock-in").props.value).toBe("9:00");
+  expect(app.shows("Fill this in")).toBe(true);
+});
+
+test.each([
+  ["Conversion", null, { From: "4" }, { From: "40" }, "132.23 m²"],
+  [
+    "Conversion",
+    "Slope",
+    { Rise: "4", Run: "1" },
+    { Run: "10" },
+    "Sun 4 sun, Fraction 1/2.5, Percentage 40%, Angle 21.80°",
+  ],
+  ["Margin", null, { Cost: "1000", Margin: "3" }, { Margin: "30" }, "Price 1,429 yen"],
+  [
+    "Margin",
+    null,
+    { Cost: "1000", Margin: "10" },
+    { Margin: "100" },
+    "Margin: Margin must be under 100%",
+  ],
+  [
+    "Time Mode",
+    "Shift",
+    { "Clock-in": "900", "Clock-out": "193", "Regular hours": "800" },
+    { "Clock-out": "1930" },
+    "Hours worked 10 h 30 min, Overtime 2 h 30 min",
+  ],
+])("%s (%s) speaks its result once, when typing pauses", async (tool, tab, begun, ended, said) => {
+  const app = await launch();
+  await app.menu(tool);
+  if (tab) await app.tap(tab, "radio");
+  const speak = app.native.AccessibilityInfo.announceForAccessibilityWithOptions;
+  speak.mockClear();
+  await app.fill(begun);
+  await app.settle(500);
+  await app.fill(ended);
+  await app.settle(500);
+  expect(speak).not.toHaveBeenCalled();
+  await app.settle(3000);
+  expect(speak.mock.calls.map(([text]) => text)).toEqual([said]);
+});
+
+test("History opens with one screenful of its rows", async () => {
+  const history = range(100).map((n) => historyItem(n));
+  const app = await launch({ store: await storeWith({ history }), window: { height: 568 } });
+  await app.tab("History");
+  expect(app.screen.getAllByTestId("history-row")).toHaveLength(6);
 });
 
 test("a number field selects its text on focus, on Android without the prop that drops digits", async () => {
