@@ -1,8 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-const { withIconSubset } = require("./scripts/withIconSubset");
-
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so start-up pays for the calculator alone.
@@ -10,11 +8,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withIconSubset(config).then((subset) =>
-  withNativeWind(subset, {
-    input: "./theme/global.css",
-    configPath: "./tailwind.config.ts",
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  }),
-);
+module.exports = withNativeWind(config, {
+  input: "./theme/global.css",
+  configPath: "./tailwind.config.ts",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,16 +1,16 @@
-import font from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf";
 import createIconSet from "@expo/vector-icons/createIconSet";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import font from "@/assets/MaterialIcons-Regular.ttf";
 import glyphs from "@/theme/icons.json";
 import type { ColorRole } from "@/theme/palette";
 import { usePalette } from "@/theme/usePalette";
 
 export type IconName = keyof typeof glyphs;
 
-/** The Material icons that the app uses. The build cuts the font down to these. */
-const Glyph = createIconSet(glyphs, "material", font);
+/** Phone builds embed the font under this name. The web and Expo Go load it on first use. */
+const Glyph = createIconSet(glyphs, "MaterialIcons-Regular", font);
 
 interface Props {
   name: IconName;

@@ -61,6 +61,12 @@ function permissions(manifests: string[]): string[] {
   return [...asked].filter((name) => !removed.has(name)).sort();
 }
 
+test("both phones embed the icon font, so the first frame has its icons", () => {
+  const font = "MaterialIcons-Regular.ttf";
+  expect(bytes(`android/app/src/main/assets/fonts/${font}`)).toEqual(bytes(`assets/${font}`));
+  expect(xml(`${IOS}/Info.plist`)).toContain(`UIAppFonts</key><array><string>${font}<`);
+});
+
 describe("Android", () => {
   test("has the application id", () => {
     expect(text("android/app/build.gradle")).toContain(`applicationId '${app.android.package}'`);
