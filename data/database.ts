@@ -1,12 +1,12 @@
 import type { HistoryItem } from "@/rules/history";
 import { newerOf } from "@/rules/records";
+import { combineSettings } from "@/rules/settings";
 import type { TaxLine } from "@/rules/tax/totals";
 import type { WorkEntry } from "@/rules/work/entry";
 import type { Holiday } from "@/rules/work/holiday";
 import type { Person } from "@/rules/work/person";
 
 import * as schemas from "./schemas";
-import { combineSettings } from "./settings";
 import { collectionOf } from "./storage/keys";
 import type { KeyValueStore } from "./storage/keyValue";
 import type { RowFormat } from "./storage/pageFormat";
@@ -27,21 +27,16 @@ export interface Database {
   entriesOf: (personId: string) => Shelf<WorkEntry>;
 }
 
-const idOf = (row: { id: string }): string => row.id;
+const byId = { idOf: (row: { id: string }): string => row.id };
+const stamped = { ...byId, combine: newerOf };
 
 const FORMATS = {
   settings: { schema: schemas.settingsSchema, idOf: () => "", combine: combineSettings },
-  people: { schema: schemas.personSchema, idOf, combine: newerOf },
+  people: { schema: schemas.personSchema, ...stamped },
   holidays: { schema: schemas.holidaySchema, idOf: (day: Holiday) => day.date },
-  taxLines: { schema: schemas.taxLineSchema, idOf, pageRows: 100 },
-  history: {
-    schema: schemas.historyItemSchema,
-    idOf,
-    combine: newerOf,
-    pageRows: 50,
-    isLong: true,
-  },
-  entries: { schema: schemas.workEntrySchema, idOf, combine: newerOf, pageRows: 50 },
+  taxLines: { schema: schemas.taxLineSchema, ...byId, pageRows: 100 },
+  history: { schema: schemas.historyItemSchema, ...stamped, pageRows: 50, isLong: true },
+  entries: { schema: schemas.workEntrySchema, ...stamped, pageRows: 50 },
 };
 
 export function openDatabase(store: KeyValueStore, hooks: StorageHooks = {}): Database {

@@ -8,10 +8,10 @@ export interface HistoryList {
   hasMore: boolean;
 }
 
-/** Gives the newest `count` rows. It reads only the pages that hold them, each once. */
-export type HistoryReader = (count: number) => Promise<HistoryList>;
+type Reader = (count: number) => Promise<HistoryList>;
 
-export function historyReader(db: Database, starredOnly: boolean = false): HistoryReader {
+/** Gives the newest `count` rows. It reads only the pages that hold them, each once. */
+export function historyReader(db: Database, starredOnly: boolean = false): Reader {
   const found: HistoryItem[] = [];
   const passed = new Set<string>();
   let unread: Page[] | undefined;

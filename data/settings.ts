@@ -1,18 +1,7 @@
 import { DEFAULT_PREFERENCES, newLicense, type Settings } from "@/rules/settings";
 
 import type { Database } from "./database";
-import type { StoredSettings } from "./schemas";
 import type { Unreadable } from "./storage/pageFormat";
-
-/**
- * There is a second record only if the first was once unreadable. Later choices win, but the
- * earlier launch date and a purchase on either record hold.
- */
-export function combineSettings(earlier: StoredSettings, later: StoredSettings): StoredSettings {
-  const { purchased, purchaseToken } = later.purchased ? later : earlier;
-  const { firstLaunch } = later.firstLaunch < earlier.firstLaunch ? later : earlier;
-  return { ...earlier, ...later, firstLaunch, purchased, purchaseToken };
-}
 
 /** `guessed` says why defaults stand in for the settings, until the rounding is known again. */
 export async function loadSettings(

@@ -18,11 +18,10 @@ export function saveTaxLines(
   return db.storage.change(async () => {
     const rest = lines.slice(same);
     for (const [index, line] of rest.entries()) {
-      const isUnchanged = old.get(line.id) === line;
+      if (old.get(line.id) !== line) {
+        await db.taxLines.put(line, rest.slice(index + 1).find(({ id }) => old.has(id))?.id);
+      }
       old.delete(line.id);
-      if (isUnchanged) continue;
-      const next = rest.slice(index + 1).find(({ id }) => old.has(id));
-      await db.taxLines.put(line, next?.id);
     }
     for (const id of old.keys()) await db.taxLines.remove(id);
   });

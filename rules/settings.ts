@@ -30,3 +30,13 @@ export const DEFAULT_PREFERENCES: Preferences = {
 export function newLicense(now: number): License {
   return { firstLaunch: new Date(now).toISOString(), purchased: false, purchaseToken: null };
 }
+
+/**
+ * Makes one of two stored records, which exist only if the first was once unreadable. Later choices
+ * win, but the earlier launch date and a purchase on either record hold.
+ */
+export function combineSettings<T extends License>(earlier: T, later: T): T {
+  const { purchased, purchaseToken } = later.purchased ? later : earlier;
+  const { firstLaunch } = later.firstLaunch < earlier.firstLaunch ? later : earlier;
+  return { ...earlier, ...later, firstLaunch, purchased, purchaseToken };
+}

@@ -8,7 +8,6 @@ import { db } from "./database";
 import { refreshAfter, refreshOnRecovery } from "./refresh";
 
 const QUICK_TRIES = 3;
-const RETRY_MS = 2000;
 
 /** Holds the defaults until start-up has read the stored settings. No screen shows before that. */
 export const useSettings = create<Settings>(() => ({
@@ -19,18 +18,14 @@ export const useSettings = create<Settings>(() => ({
 /** True while the defaults stand in for settings that could not be read. */
 export const useSettingsGuessed = create<boolean>(() => false);
 
-let retry: ReturnType<typeof setTimeout> | undefined;
-
-/** A failed read is tried again at once, and then every few seconds until it succeeds. */
+/** A failed read is tried again at once, so that a passing fault never reaches a key press. */
 async function readSettings(tries: number): Promise<void> {
   const { guessed, ...settings } = await loadSettings(db, Date.now());
   if (guessed === "failed" && tries > 1) return readSettings(tries - 1);
   useSettings.setState(settings);
   useSettingsGuessed.setState(guessed !== undefined);
-  clearTimeout(retry);
-  if (guessed === "failed") retry = setTimeout(() => void readSettings(1), RETRY_MS);
-  // The first good read of a launch is also when a stopped import's remains are known.
-  else void tidyUp(db);
+  // Every launch comes through here, with the keys freshly listed.
+  void tidyUp(db);
 }
 
 export function refreshSettings(): Promise<void> {

@@ -62,12 +62,10 @@ export function paginate<T>(rows: readonly T[], format: RowFormat<T>): T[][] {
   for (const row of rows) {
     const size = sizeOf(row);
     const page = pages.at(-1);
-    chars += size;
-    if (page && hasRoom(format, page.length, chars)) page.push(row);
-    else {
-      pages.push([row]);
-      chars = size;
-    }
+    const fits = page && hasRoom(format, page.length, chars + size);
+    chars = fits ? chars + size : size;
+    if (fits) page.push(row);
+    else pages.push([row]);
   }
   return pages;
 }

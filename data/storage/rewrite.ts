@@ -59,9 +59,9 @@ export async function sweep(
   const { store, directory } = storage;
   if (directory.leftovers.length === 0) return;
   await dropUnfinished(storage);
-  await eachWithProgress(directory.leftovers, progress, async ({ key, shelf }) => {
-    const text = await store.get(key).catch(() => null);
-    if (text !== null && parsePage(text, formatOf(shelf)) !== "damaged") await store.remove(key);
+  await eachWithProgress(directory.leftovers, progress, async (page) => {
+    const text = await storage.textOf(page);
+    if (text && parsePage(text, formatOf(page.shelf)) !== "damaged") await store.remove(page.key);
   });
   directory.leftovers = [];
   for (const generation of markedGenerations(await store.keys())) {

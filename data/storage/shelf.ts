@@ -58,9 +58,8 @@ export class Shelf<T> {
   /** A page's contents, which stay in memory with `keep`. */
   async open(page: Page, keep: boolean = true): Promise<Contents<T> | Unreadable> {
     if (page.contents) return page.contents as Contents<T>;
-    const { store, directory, unreadable } = this.storage;
-    // A listed key with no value is as much a failed read as an exception is.
-    const text = await store.get(directory.keyOf(page)).catch(() => null);
+    const { unreadable } = this.storage;
+    const text = await this.storage.textOf(page);
     const held = text === null ? "failed" : parsePage(text, this.format);
     unreadable.delete(page);
     if (typeof held === "string") unreadable.set(page, held);

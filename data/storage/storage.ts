@@ -63,6 +63,20 @@ export class Storage {
     });
   }
 
+  /** Asks again for whatever failed to be read, and takes what answers off the report. */
+  retryReads(): Promise<void> {
+    return this.turn(async () => {
+      for (const [page, why] of this.unreadable) {
+        if (why === "failed" && (await this.textOf(page)) !== null) this.unreadable.delete(page);
+      }
+    });
+  }
+
+  /** Null when the read fails. A listed key with no value has failed as much as an exception has. */
+  textOf(page: Page): Promise<string | null> {
+    return this.store.get(this.directory.keyOf(page)).catch(() => null);
+  }
+
   /** A page that is given nothing to hold is removed. */
   save(page: Page, contents?: Contents<unknown>): void {
     page.contents = contents?.rows.length || contents?.hides.length ? contents : undefined;
@@ -85,10 +99,8 @@ export class Storage {
     }
     for (const { page, key } of writes) {
       if (!page.contents) continue;
-      await this.store.set(key, pageText(page.contents.rows, page.contents.hides)).then(
-        () => this.pending.delete(page),
-        () => undefined,
-      );
+      const written = this.store.set(key, pageText(page.contents.rows, page.contents.hides));
+      await written.then(() => this.pending.delete(page)).catch(() => undefined);
     }
   }
 }
