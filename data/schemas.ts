@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { isDecimalText } from "@/rules/calculator/evaluate";
-import { MAX_TOKENS, MEMORY_KEYS, REGISTERS, type Token } from "@/rules/calculator/tokens";
+import { MAX_TOKENS, MEMORY_KEYS, op, REGISTERS, type Token } from "@/rules/calculator/tokens";
 import { HISTORY_MODES, type HistoryItem } from "@/rules/history";
 import { characterCount, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/rules/input/text";
 import { DISPLAY_DIGITS } from "@/rules/number/decimal";
@@ -95,11 +95,22 @@ const tokenSchema = schemaOf<Token>()(
   }),
 );
 
+const SHARED_TOKENS = new Map(
+  ["+", "-", "*", "/", "%"].map((value): [string, Token] => [value, op(value)]),
+);
+
+/** Tokens are most of a large import's memory, so each is kept in its smallest form. */
+function compact(token: Token): Token {
+  const { type, value } = token;
+  if (Object.keys(token).length > 2) return token;
+  return (type === "op" && SHARED_TOKENS.get(value)) || { type, value };
+}
+
 export const historyItemSchema = schemaOf<HistoryItem>()(
   v.object({
     ...stamped,
     mode: v.picklist(HISTORY_MODES),
-    tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKENS)),
+    tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKENS), v.mapItems(compact)),
     result: textWhere((text) => text.length <= 64 && isDecimalText(text)),
     closedBy: v.optional(v.picklist(MEMORY_KEYS)),
     note: textUpTo(MAX_NOTE_LENGTH),

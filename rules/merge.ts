@@ -1,5 +1,5 @@
 import type { HistoryItem } from "./history";
-import { distinct, groupBy, newestOfEach, type Stamped } from "./records";
+import { distinct, groupBy, newerOf, newestOfEach, type Stamped } from "./records";
 import type { Preferences } from "./settings";
 import type { TaxLine } from "./tax/totals";
 import type { WorkEntry } from "./work/entry";
@@ -70,7 +70,7 @@ function countReverted(device: readonly Stamped[], file: readonly Stamped[]): nu
   const edited = new Map(device.filter((record) => record.updatedAt).map((it) => [it.id, it]));
   return file.filter((theirs) => {
     const mine = edited.get(theirs.id);
-    return mine && newestOfEach([theirs, mine])[0] === mine;
+    return mine && newerOf(mine, theirs) === mine;
   }).length;
 }
 

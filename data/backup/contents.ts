@@ -86,13 +86,12 @@ const OPERATORS_BY_SIGN = new Map(
 /** A file may spell operators as the keys do, and may end a formula with its `=`. */
 function withStoredOperators(item: HistoryItem): HistoryItem {
   const tokens = item.tokens.at(-1)?.value === "=" ? item.tokens.slice(0, -1) : item.tokens;
-  return {
-    ...item,
-    tokens: tokens.map((token) => ({
-      ...token,
-      value: OPERATORS_BY_SIGN.get(token.value) ?? token.value,
-    })),
-  };
+  // In place: the row is the schema's own copy, and a second would be kept at a larger size.
+  item.tokens = tokens.map((token) => {
+    const value = OPERATORS_BY_SIGN.get(token.value) ?? token.value;
+    return value === token.value ? token : { ...token, value };
+  });
+  return item;
 }
 
 /** Checks a file's rows as they are read. Fields that a backup does not define are dropped. */
