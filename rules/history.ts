@@ -1,89 +1,92 @@
-import { evaluate, type Fault, isFault } from "./calculator/evaluate";
-import { isOperator, type MemoryKey, num, readTaxStep, type Token } from "./calculator/tokens";
-import { readNumber } from "./input/number";
-import { accept, andThen, type Problem, type Reading } from "./input/reading";
+import { evaluate, evaluateChain, type Fault, isFault } from "./calculator/evaluate";
+import { AMOUNTS, type Notation, TIMES } from "./calculator/notation";
+import { type MemoryKey, num, readTaxStep, type TaxKey, type Token } from "./calculator/tokens";
 import { readSignedTime } from "./input/time";
-import { Decimal, plain } from "./number/decimal";
-import { formatNumber } from "./number/format";
+import { Decimal, exact, plain } from "./number/decimal";
 import type { Stamped } from "./records";
-import { decimalHours, formatClock, hoursToMinutes } from "./time/clock";
-import { evaluateTime } from "./time/timeCalculator";
+import { decimalHours, formatClock, hoursToMinutes, MAX_MINUTES } from "./time/clock";
 
 export const HISTORY_MODES = ["calc", "tax", "time"] as const;
 export type HistoryMode = (typeof HISTORY_MODES)[number];
 
-export interface HistoryItem extends Stamped {
+/** What a row holds of its calculation. */
+export interface Calculated {
   mode: HistoryMode;
+  /** A time's numbers are written H:MM. */
   tokens: Token[];
   /** A decimal number. For a time it is the hours, to 2 places. */
   result: string;
+}
+
+export interface HistoryItem extends Stamped, Calculated {
   /** Set when M+ or M− closed it. */
   closedBy?: MemoryKey;
   note: string;
   saved: boolean;
 }
 
-export function calculatorMode(tokens: readonly Token[]): HistoryMode {
-  return tokens.some((token) => token.type === "op" && readTaxStep(token.value)) ? "tax" : "calc";
+export function notationOf(mode: HistoryMode): Notation {
+  return mode === "time" ? TIMES : AMOUNTS;
+}
+
+function mapNumbers(tokens: readonly Token[], change: (value: string) => string): Token[] {
+  return tokens.map((token) => (token.type === "num" ? num(change(token.value)) : token));
+}
+
+/** A formula and its result as a row holds them. */
+export function asRow(tokens: Token[], result: string, notation: Notation): Calculated {
+  if (notation === TIMES) {
+    const clocks = mapNumbers(tokens, (minutes) => formatClock(Number(minutes)));
+    return { mode: "time", tokens: clocks, result: decimalHours(Number(result)) };
+  }
+  const isTaxed = tokens.some(({ type, value }) => type === "op" && readTaxStep(value));
+  return { mode: isTaxed ? "tax" : "calc", tokens, result };
+}
+
+/** A row's formula as the evaluator takes it. What is not a time stays unreadable. */
+export function formulaOfRow({ mode, tokens }: Pick<Calculated, "mode" | "tokens">): Token[] {
+  if (mode !== "time") return tokens;
+  return mapNumbers(tokens, (clock) => {
+    const time = readSignedTime(clock);
+    return time.ok ? String(time.value) : `${clock}?`;
+  });
+}
+
+export function workOut(tokens: Token[], notation: Notation): Calculated | Fault {
+  const result = evaluate(tokens);
+  if (isFault(result)) return result;
+  if (notation === TIMES && !result.isInteger()) return "unreadable";
+  if (notation === TIMES && result.abs().gt(MAX_MINUTES)) return "overflow";
+  return asRow(tokens, plain(result), notation);
 }
 
 export function resultText(mode: HistoryMode, result: string): string {
-  return mode === "time" ? formatClock(hoursToMinutes(result)) : formatNumber(new Decimal(result));
+  return notationOf(mode).show(
+    mode === "time" ? String(hoursToMinutes(result)) : plain(new Decimal(result)),
+  );
 }
 
-export interface Operand {
-  /** Its place among the tokens. */
-  index: number;
-  value: string;
-  /** The operator in front of it. */
-  leading: Token[];
-  /** The `%` and tax steps after it. */
-  following: Token[];
+/** The result for the calculator. A time goes as exact hours: 45:20 is 45⅓, not 45.33. */
+export function resultToSend({ mode, result }: Calculated): string {
+  return exact(mode === "time" ? new Decimal(hoursToMinutes(result)).div(60) : new Decimal(result));
 }
 
-export function operandsOf(tokens: readonly Token[]): Operand[] {
-  const operands: Operand[] = [];
-  let leading: Token[] = [];
-  tokens.forEach((token, index) => {
-    if (token.type === "num") {
-      operands.push({ index, value: token.value, leading, following: [] });
-      leading = [];
-    } else if (isOperator(token.value)) leading.push(token);
-    else operands.at(-1)?.following.push(token);
-  });
-  return operands;
+/** For a row that ends in a tax step, the figure that its result is not: as a rule, the tax. */
+export function otherTaxFigure({
+  tokens,
+}: Calculated): { name: TaxKey | "tax"; value: string } | null {
+  if (readTaxStep(tokens.at(-1)?.value ?? "")?.scope !== "total") return null;
+  const chain = evaluateChain(tokens);
+  if (isFault(chain) || !chain.taxed) return null;
+  const { step, split } = chain.taxed;
+  if (step.shows === "amount") return { name: "tax", value: plain(split.tax) };
+  return { name: step.key, value: plain(step.key === "tax-in" ? split.inclusive : split.preTax) };
 }
 
-/** The text typed over each operand, by the token's index. */
-export type OperandEdits = Readonly<Record<number, string>>;
-
-export interface Recalculation {
-  /** Null while an operand is unreadable or the formula has a fault. */
-  value: Pick<HistoryItem, "tokens" | "result"> | null;
-  problems: Record<number, Problem>;
-  fault: Fault | null;
-}
-
-function readOperand(mode: HistoryMode, text: string): Reading<string> {
-  return mode === "time"
-    ? andThen(readSignedTime(text), (minutes) => accept(formatClock(minutes)))
-    : andThen(readNumber(text, "amount"), (value) => accept(plain(value)));
-}
-
-/** The row with its edits applied. A row with no edits keeps its stored result. */
-export function recalculate(item: HistoryItem, edits: OperandEdits): Recalculation {
-  const problems: Record<number, Problem> = {};
-  if (Object.keys(edits).length === 0) return { value: item, problems, fault: null };
-  const tokens = item.tokens.map((token, index) => {
-    const text = edits[index];
-    if (text === undefined) return token;
-    const operand = readOperand(item.mode, text);
-    if (!operand.ok) problems[index] = operand.problem;
-    return operand.ok ? num(operand.value) : token;
-  });
-  if (Object.keys(problems).length > 0) return { value: null, problems, fault: null };
-  const outcome = item.mode === "time" ? evaluateTime(tokens) : evaluate(tokens);
-  if (isFault(outcome)) return { value: null, problems, fault: outcome };
-  const result = typeof outcome === "number" ? decimalHours(outcome) : plain(outcome);
-  return { value: { tokens, result }, problems, fault: null };
+export function recalculate(
+  item: HistoryItem,
+  edits: Record<number, string>,
+): { value: Calculated } {
+  const tokens = item.tokens.map((token, at) => (edits[at] ? num(edits[at]) : token));
+  return { value: workOut(formulaOfRow({ ...item, tokens }), notationOf(item.mode)) as Calculated };
 }

@@ -10,9 +10,10 @@ import {
 } from "./tokens";
 
 /** Why a formula has no result. `unreadable` arises only from a hand-made backup file. */
-export type Fault = "overflow" | "divide-by-zero" | "unreadable";
+export const FAULTS = ["overflow", "divide-by-zero", "unreadable"] as const;
+export type Fault = (typeof FAULTS)[number];
 
-export interface Operation {
+interface Operation {
   operator: Operator;
   operand: Decimal;
 }
@@ -102,7 +103,7 @@ export function isDecimalText(text: string): boolean {
 }
 
 /** Numbers stand first and after each operator, and nowhere else. */
-function isWellFormed(tokens: readonly Token[]): boolean {
+export function isWellFormed(tokens: readonly Token[]): boolean {
   let wantsNumber = true;
   for (const { type, value } of tokens) {
     if (wantsNumber ? type !== "num" || !isDecimalText(value) : type !== "op") return false;
@@ -111,14 +112,23 @@ function isWellFormed(tokens: readonly Token[]): boolean {
   return !wantsNumber;
 }
 
-export function evaluate(tokens: readonly Token[]): Decimal | Fault {
-  if (!isWellFormed(tokens)) return "unreadable";
-  let chain = EMPTY_CHAIN;
+export function feedAll(start: Chain, tokens: readonly Token[]): Chain | Fault {
+  let chain = start;
   for (const token of tokens) {
     const next = feed(chain, token);
     if (isFault(next)) return next;
     chain = next;
   }
-  const done = finish(chain);
-  return isFault(done) ? done : done.value;
+  return chain;
+}
+
+/** A whole formula, finished. */
+export function evaluateChain(tokens: readonly Token[]): Chain | Fault {
+  const chain = isWellFormed(tokens) ? feedAll(EMPTY_CHAIN, tokens) : "unreadable";
+  return isFault(chain) ? chain : finish(chain);
+}
+
+export function evaluate(tokens: readonly Token[]): Decimal | Fault {
+  const chain = evaluateChain(tokens);
+  return isFault(chain) ? chain : chain.value;
 }

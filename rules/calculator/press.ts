@@ -1,45 +1,47 @@
-import { Decimal, ZERO } from "../number/decimal";
-import { eraseLast, typeDigits, typePoint } from "../number/entry";
+import { Decimal } from "../number/decimal";
+import { isDigitKey, typeKey, type TypingKey } from "../number/entry";
 import type { Rounding } from "../number/rounding";
 import type { TaxRate } from "../tax/tax";
+import { pressAllClear, pressClear, takeBack } from "./clearing";
+import { pressCloser } from "./closing";
 import { pressConstant } from "./constant";
+import { fitted, nextRecallClears } from "./display";
 import { isFault } from "./evaluate";
-import { pressEquals, pressMemory, pressPercent } from "./finishing";
-import { commit, withEntry, withRecalled } from "./operand";
+import { commit, withEntry, withoutBlank, withWholeEntry } from "./operand";
 import {
   type Calculator,
   type CalculatorKey,
-  cleared,
   failed,
+  isClosed,
   OPERATOR_KEYS,
   type Step,
 } from "./state";
-import { extend, upToPending } from "./tape";
-import { pressTax } from "./taxKeys";
-import { MAX_TOKENS, op, type Operator } from "./tokens";
+import { pressPercent, pressTax } from "./steps";
+import { extend } from "./tape";
+import { MAX_TOKENS, op, type Operator, type Register } from "./tokens";
 
-function edit(state: Calculator, change: (text: string) => string): Calculator {
-  const text = state.entry?.origin === "typed" ? state.entry.text : "0";
-  return withEntry(state, { text: change(text), origin: "typed" });
+function pressTyping(state: Calculator, key: TypingKey): Calculator {
+  const typed = state.entry?.origin === "typed" && !state.madeConstant ? state.entry.text : null;
+  if (typed === null && key === "backspace") return state;
+  return withEntry(state, { text: typeKey(typed ?? "", key), origin: "typed" });
 }
 
 function pressOperator(state: Calculator, operator: Operator): Calculator {
-  const committed = commit(state);
-  const tape = extend(committed.tape, op(operator));
+  const committed = commit(withoutBlank(state));
+  const tape = extend(committed.tape, [op(operator)]);
   return isFault(tape) ? failed(state, tape) : { ...committed, tape };
 }
 
-function pressClear(state: Calculator): Calculator {
-  const next = withEntry(state, { text: "0", origin: "typed" });
-  return state.previous !== "c" && upToPending(next.tape) ? next : cleared(state);
+function recall(state: Calculator, recalled: Register): Calculator {
+  const text = fitted(new Decimal(recalled === "gt" ? state.grandTotal : state.memory));
+  return withWholeEntry(state, { text, origin: "total", recalled });
 }
 
-function pressRecall(state: Calculator): Calculator {
-  if (state.previous !== "mr" || state.memory.isZero()) return withRecalled(state, state.memory);
-  return { ...state, memory: ZERO, remark: "memory-cleared" };
-}
-
-function dispatch(state: Calculator, key: CalculatorKey, rounding: Rounding): Step {
+function dispatch(
+  state: Calculator,
+  key: Exclude<CalculatorKey, "c" | "ac">,
+  rounding: Rounding,
+): Step {
   switch (key) {
     case "add":
     case "subtract":
@@ -47,52 +49,59 @@ function dispatch(state: Calculator, key: CalculatorKey, rounding: Rounding): St
     case "divide":
       return { state: pressOperator(state, OPERATOR_KEYS[key]) };
     case "equals":
-      return pressEquals(state);
+    case "m-plus":
+    case "m-minus":
+      return pressCloser(state, key);
     case "percent":
       return pressPercent(state);
     case "tax-in":
     case "tax-out":
       return pressTax(state, key, rounding);
-    case "m-plus":
-      return pressMemory(state, 1);
-    case "m-minus":
-      return pressMemory(state, -1);
     case "mr":
-      return { state: pressRecall(state) };
     case "gt":
-      return { state: withRecalled(state, state.grandTotal) };
+      return key === "mr" && nextRecallClears(state)
+        ? { state: { ...state, memory: "0", remark: "memory-cleared" } }
+        : { state: recall(state, key) };
     case "constant":
       return { state: pressConstant(state) };
-    case "c":
-      return { state: pressClear(state) };
-    case "ac":
-      return { state: { ...cleared(state), grandTotal: ZERO, constant: null } };
-    case "backspace":
-      return { state: state.entry?.origin === "typed" ? edit(state, eraseLast) : state };
-    case "point":
-      return { state: edit(state, typePoint) };
     default:
-      return { state: edit(state, (text) => typeDigits(text, key)) };
+      return { state: pressTyping(state, key) };
   }
+}
+
+/** A refused operator leaves the last number on the display, where the next must not touch it. */
+export function isFull(state: Calculator): boolean {
+  return state.remark === "formula-full";
+}
+
+/** The state once its remark, and the offer to take a clear back, have passed. */
+export function movedOn(state: Calculator): Calculator {
+  return { ...state, remark: null, undo: null };
 }
 
 /** One key press. The state is never changed in place. */
 export function press(before: Calculator, key: CalculatorKey, rounding: Rounding): Step {
-  if (before.fault && key !== "c" && key !== "ac") return { state: before };
-  const { state, row } = dispatch({ ...before, remark: null }, key, rounding);
+  if (key === "ac") return { state: pressAllClear(before) };
+  if (key === "c") return { state: { ...pressClear(before), previous: key, remark: null } };
+  const startsNumber = isDigitKey(key) || key === "point" || key === "mr" || key === "gt";
+  if (before.fault || (isFull(before) && startsNumber)) return { state: before };
+  if (key === "backspace" && before.undo) return { state: takeBack(before.undo, before) };
+
+  const { state, row } = dispatch(movedOn(before), key, rounding);
   // An open formula keeps room for one more number, so `=` can always finish it.
-  if (!state.result && state.tape && state.tape.length >= MAX_TOKENS) {
+  if (!isClosed(state) && state.tape && state.tape.length >= MAX_TOKENS) {
     return { state: { ...before, remark: "formula-full" } };
   }
-  return { state: { ...state, previous: key }, row };
+  // A key that leaves the tape alone does not come between a rate switch and its tax key.
+  const afterSwitch = before.previous === "rate" && state.tape === before.tape ? "rate" : null;
+  return { state: { ...state, previous: key === "mr" ? key : afterSwitch }, row };
 }
 
 export function switchRate(state: Calculator, rate: TaxRate): Calculator {
-  return rate === state.rate ? state : { ...state, rate, previous: "rate", remark: null };
+  return rate === state.rate ? state : { ...state, rate, previous: "rate" };
 }
 
-/** Makes a number from another screen the current entry. It also clears an E. */
-export function receive(state: Calculator, number: string): Calculator {
-  const ready = { ...state, fault: null, previous: null, remark: null };
-  return withRecalled(ready, new Decimal(number));
+/** The keypad has been left, so MR next recalls and does not clear. */
+export function leaveKeypad(state: Calculator): Calculator {
+  return state.previous === "mr" ? { ...state, previous: null } : state;
 }

@@ -1,66 +1,108 @@
-import { type Decimal, ZERO } from "../number/decimal";
 import type { DigitKey } from "../number/entry";
 import type { TaxRate } from "../tax/tax";
-import type { Fault, Operation } from "./evaluate";
+import type { Fault } from "./evaluate";
 import type { Tape } from "./tape";
-import type { TaxKey, Token } from "./tokens";
+import type { MemoryKey, Operator, Register, TaxKey, Token } from "./tokens";
 
 export const OPERATOR_KEYS = { add: "+", subtract: "-", multiply: "*", divide: "/" } as const;
 export type OperatorKey = keyof typeof OPERATOR_KEYS;
+
+export function isOperatorKey(key: string): key is OperatorKey {
+  return key in OPERATOR_KEYS;
+}
+
+/** The keys that close a formula. */
+export type Closer = "equals" | MemoryKey;
 
 export type CalculatorKey =
   | DigitKey
   | OperatorKey
   | TaxKey
+  | Closer
+  | Register
   | "point"
-  | "equals"
   | "percent"
-  | "gt"
   | "constant"
-  | "m-plus"
-  | "m-minus"
-  | "mr"
   | "ac"
   | "c"
   | "backspace";
 
+/**
+ * Only a `typed` entry can be edited. A `given` one was pasted or sent. A `total` was worked out
+ * here, so M+ and M− do not apply the constant to it.
+ */
+export const ORIGINS = ["typed", "given", "total"] as const;
+
 /** A number that is on the display but not yet on the tape. */
 export interface Entry {
+  /** A typed one is exactly what was typed: it is empty once cleared, and may start with a point. */
   text: string;
-  /** Only a `typed` entry can be edited. After a `constant` one, a new number starts afresh. */
-  origin: "typed" | "recalled" | "constant";
+  origin: (typeof ORIGINS)[number];
+  recalled?: Register;
+}
+
+export interface Constant {
+  operator: Operator;
+  operand: string;
 }
 
 /** The calculation in hand, which C clears. */
 export interface Calculation {
   tape: Tape | null;
   entry: Entry | null;
-  /** Set once `=` or M± has closed the tape. */
-  result: { value: Decimal; by: "equals" | "memory"; repeat: Operation | null } | null;
+  /** The keys that have closed the tape: at most one `=` and one of M+ and M−. None while open. */
+  closers: readonly Closer[];
   /** Set while the display shows E. */
   fault: Fault | null;
-  /** The key that made the running total's latest tax step. */
-  taxedBy: TaxKey | null;
-  /** Whether history holds a row for this tape, which carrying on then updates. */
+  /** The tax key of the formula whose result this one carries on from. */
+  carriedTax: TaxKey | null;
+  /** Set once Constant has stored the pending operation. A new number then starts afresh. */
+  madeConstant: boolean;
+  /** Whether history holds a row for this tape, which carrying on or correcting then updates. */
   recorded: boolean;
 }
 
+/** An earlier calculation, as far as the display shows it. */
+export interface Earlier {
+  tokens: Token[];
+  result: string;
+  closers: readonly Closer[];
+}
+
 /** A remark on the latest key, shown until the next one. */
-export type Remark = "memory-cleared" | "constant-needs-operation" | "formula-full";
+export const REMARKS = [
+  "memory-cleared",
+  "constant-released",
+  "constant-needs-operation",
+  "formula-full",
+  "minutes-over-59",
+  "result-too-large",
+] as const;
+export type Remark = (typeof REMARKS)[number];
+
+/** The keys after which the next one acts differently. `rate` is the rate switch. */
+export const PRIMERS = ["c", "mr", "rate"] as const;
 
 export interface Calculator extends Calculation {
   rate: TaxRate;
-  memory: Decimal;
-  grandTotal: Decimal;
-  constant: Operation | null;
-  previous: CalculatorKey | "rate" | null;
+  memory: string;
+  grandTotal: string;
+  /** How many results the grand total holds. */
+  resultCount: number;
+  constant: Constant | null;
+  /** The latest calculations finished since AC, oldest first. */
+  earlier: readonly Earlier[];
+  previous: (typeof PRIMERS)[number] | null;
   remark: Remark | null;
+  /** What ⌫ brings back: the state before a clearing, or before the key that caused an E. */
+  undo: Calculator | null;
 }
 
 /** A finished calculation for history. */
 export interface FinishedRow {
   tokens: Token[];
   result: string;
+  closedBy?: MemoryKey;
   /** True when it takes the place of the row that this calculation wrote earlier. */
   updates: boolean;
 }
@@ -70,24 +112,26 @@ export interface Step {
   row?: FinishedRow;
 }
 
-const CLEARED: Calculation = {
+export const NO_CALCULATION: Calculation = {
   tape: null,
   entry: null,
-  result: null,
+  closers: [],
   fault: null,
-  taxedBy: null,
+  carriedTax: null,
+  madeConstant: false,
   recorded: false,
 };
 
 export function newCalculator(rate: TaxRate): Calculator {
-  const registers = { memory: ZERO, grandTotal: ZERO, constant: null };
-  return { ...CLEARED, ...registers, rate, previous: null, remark: null };
+  const registers = { memory: "0", grandTotal: "0", resultCount: 0, constant: null, earlier: [] };
+  return { ...NO_CALCULATION, ...registers, rate, previous: null, remark: null, undo: null };
 }
 
-export function cleared(state: Calculator): Calculator {
-  return { ...state, ...CLEARED };
+export function isClosed(state: Calculation): boolean {
+  return state.closers.length > 0;
 }
 
+/** Shows E. `state` is the one before the key that failed. */
 export function failed(state: Calculator, fault: Fault): Calculator {
-  return { ...state, ...CLEARED, fault };
+  return { ...state, ...NO_CALCULATION, fault, undo: { ...state, undo: null } };
 }

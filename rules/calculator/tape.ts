@@ -1,5 +1,5 @@
 import { type Chain, EMPTY_CHAIN, type Fault, feed, isFault } from "./evaluate";
-import { isOperator, type Token } from "./tokens";
+import { isOperator, type TaxKey, type Token } from "./tokens";
 
 /**
  * The formula on the display, newest token first. Each link keeps the evaluation up to itself,
@@ -10,19 +10,40 @@ export interface Tape {
   chain: Chain;
   before: Tape | null;
   length: number;
+  /** How many of the tokens are numbers. */
+  numbers: number;
+  /** The key that last taxed the running total or, failing that, first taxed an item. */
+  taxedBy: TaxKey | null;
 }
 
-export function extend(tape: Tape | null, first: Token, ...rest: Token[]): Tape | Fault {
-  const chain = feed(tape?.chain ?? EMPTY_CHAIN, first);
+function link(before: Tape | null, token: Token): Tape | Fault {
+  const chain = feed(before?.chain ?? EMPTY_CHAIN, token);
   if (isFault(chain)) return chain;
-  const next: Tape = { token: first, chain, before: tape, length: (tape?.length ?? 0) + 1 };
-  const [following, ...others] = rest;
-  return following ? extend(next, following, ...others) : next;
+  const step = chain.taxed?.step;
+  return {
+    token,
+    chain,
+    before,
+    length: (before?.length ?? 0) + 1,
+    numbers: (before?.numbers ?? 0) + (token.type === "num" ? 1 : 0),
+    taxedBy: step?.scope === "total" ? step.key : (before?.taxedBy ?? step?.key ?? null),
+  };
 }
 
-export function tokensOf(tape: Tape | null): Token[] {
+export function extend(tape: Tape | null, tokens: readonly Token[]): Tape | Fault {
+  let end = tape;
+  for (const token of tokens) {
+    const next = link(end, token);
+    if (isFault(next)) return next;
+    end = next;
+  }
+  return end ?? "unreadable";
+}
+
+/** The tape's tokens, oldest first: all of them, or the last `most`. */
+export function tokensOf(tape: Tape | null, most: number = Infinity): Token[] {
   const tokens: Token[] = [];
-  for (let link = tape; link; link = link.before) tokens.push(link.token);
+  for (let at = tape; at && tokens.length < most; at = at.before) tokens.push(at.token);
   return tokens.reverse();
 }
 
@@ -32,7 +53,7 @@ export function endsInOperator(tape: Tape | null): boolean {
 
 /** The tape up to its pending operator, or null when nothing is pending. */
 export function upToPending(tape: Tape | null): Tape | null {
-  let link = tape?.chain.pending ? tape : null;
-  while (link && !endsInOperator(link)) link = link.before;
-  return link;
+  let at = tape?.chain.pending ? tape : null;
+  while (at && !endsInOperator(at)) at = at.before;
+  return at;
 }

@@ -19,12 +19,13 @@ export type MemoryKey = (typeof MEMORY_KEYS)[number];
 /** The most numbers and operations that one formula holds. */
 export const MAX_TOKENS = 5000;
 
-const OPERATORS = ["+", "-", "*", "/"] as const;
+export const OPERATORS = ["+", "-", "*", "/"] as const;
 export type Operator = (typeof OPERATORS)[number];
 
 export const PERCENT = "%";
 
-export type TaxKey = "tax-in" | "tax-out";
+export const TAX_KEYS = ["tax-in", "tax-out"] as const;
+export type TaxKey = (typeof TAX_KEYS)[number];
 
 /** A tax step carries its own rate and rounding, so later settings never change a stored row. */
 export interface TaxStep {

@@ -31,6 +31,11 @@ export function plain(value: Decimal): string {
   return value.toFixed();
 }
 
+/** With the digits that a chain carries, and short enough for a history row. */
+export function exact(value: Decimal): string {
+  return plain(value.toDecimalPlaces(40));
+}
+
 export function sum(values: readonly Base.Value[]): Decimal {
   return values.reduce<Decimal>((total, value) => total.plus(value), ZERO);
 }

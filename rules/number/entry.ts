@@ -15,8 +15,18 @@ export function typeDigits(entry: string, key: DigitKey, room: number = DISPLAY_
   }, entry);
 }
 
-export function typePoint(entry: string): string {
-  return entry.includes(".") ? entry : `${entry}.`;
+export type TypingKey = DigitKey | "point" | "backspace";
+
+/** Typed text with the 0 that stands in for nothing, or before a point. */
+export function asShown(typed: string): string {
+  return typed === "" || typed.startsWith(".") ? `0${typed}` : typed;
+}
+
+/** Exactly what has been typed after one more key, so that erasing it all leaves nothing. */
+export function typeKey(typed: string, key: TypingKey, room: number = DISPLAY_DIGITS): string {
+  if (key === "backspace") return typed.slice(0, -1);
+  if (key === "point") return typed.includes(".") ? typed : `${typed}.`;
+  return typeDigits(typed, key, typed.startsWith(".") ? room - 1 : room);
 }
 
 export function eraseLast(entry: string): string {

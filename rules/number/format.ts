@@ -7,8 +7,15 @@ interface Parts {
   fraction: string;
 }
 
+/** A hyphen is too short to be seen as a sign. */
+const MINUS = "−";
+
+export function withMinus(text: string): string {
+  return text.replace(/^-/, MINUS);
+}
+
 function split(digits: string): Parts {
-  const sign = digits.startsWith("-") ? "−" : "";
+  const sign = digits.startsWith("-") ? MINUS : "";
   const point = digits.includes(".") ? digits.indexOf(".") : digits.length;
   return { sign, whole: digits.slice(sign.length, point), fraction: digits.slice(point) };
 }
@@ -17,7 +24,7 @@ function thousands(whole: string): string {
   return whole.replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
-/** `-1234.50` as `−1,234.50`: a hyphen is too short to be seen as a sign. */
+/** `-1234.50` as `−1,234.50`. */
 export function withCommas(digits: string): string {
   const { sign, whole, fraction } = split(digits);
   return sign + thousands(whole) + fraction;

@@ -6,6 +6,8 @@ export const MINUTES_A_DAY = 1440;
 /** Digits in a time, so the longest is 999,999:59. */
 export const CLOCK_DIGITS = 8;
 
+export const MAX_MINUTES = 10 ** (CLOCK_DIGITS - 2) * 60 - 1;
+
 /** Typed digits as a clock shows them, right or not: `84` is `0:84`, `845` is `8:45`. */
 export function digitsAsClock(digits: string): string {
   const padded = digits.padStart(3, "0");

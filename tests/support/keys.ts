@@ -39,4 +39,4 @@ export const KEYPAD_CASES = readFileSync(join(__dirname, "../cases/keypad.tsv"),
   .trim()
   .split("\n")
   .slice(1)
-  .map((line) => line.split("\t"));
+  .map((line) => line.replace("\t-", "\t−").split("\t"));
