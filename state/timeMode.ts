@@ -1,17 +1,16 @@
-import { create } from "zustand";
+import { create, type StoreApi } from "zustand";
 
 import type { ShiftField } from "@/rules/time/shift";
-import {
-  NEW_TIME_CALCULATOR,
-  pressTime,
-  type TimeCalculator,
-  type TimeKey,
-} from "@/rules/time/timeCalculator";
+import { type Calculator, newCalculator } from "@/rules/calculator/state";
+import { DEFAULT_RATE } from "@/rules/tax/tax";
+import { pressTime, type TimeKey } from "@/rules/time/timeCalculator";
 
 import { allow } from "./access";
 import { logTime } from "./historyLog";
 
-export const useTimeCalculator = create<TimeCalculator>(() => NEW_TIME_CALCULATOR);
+export const useTimeCalculator = create<Calculator>(() => newCalculator(DEFAULT_RATE));
+
+export const timeStore: StoreApi<Calculator> = useTimeCalculator;
 
 export function pressTimeKey(key: TimeKey): void {
   if (!allow("TimeMode")) return;
