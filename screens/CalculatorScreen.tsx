@@ -1,15 +1,28 @@
+import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { CalculatorDisplay } from "@/components/calculator/CalculatorDisplay";
 import { CalculatorKeypad } from "@/components/calculator/CalculatorKeypad";
 import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { Page } from "@/components/shell/Page";
+import { leaveCalculator } from "@/state/calculator";
+
+import { navigator } from "./routes";
+
+function openFormula(): void {
+  navigator.navigate("Formula");
+}
+
+function whileFocused(): () => void {
+  return leaveCalculator;
+}
 
 export function CalculatorScreen(): ReactElement {
+  useFocusEffect(whileFocused);
   return (
     <TouchSurface>
       <Page isTab hasKeypad>
-        <CalculatorDisplay />
+        <CalculatorDisplay onOpenFormula={openFormula} />
         <CalculatorKeypad />
       </Page>
     </TouchSurface>

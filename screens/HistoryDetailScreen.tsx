@@ -1,21 +1,33 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { AccentCard } from "@/components/base/AccentCard";
 import { Button } from "@/components/base/Button";
-import { Form } from "@/components/base/Form";
+import { ButtonBar } from "@/components/base/Form";
 import { Group } from "@/components/base/Group";
+import { AboveKeyboard } from "@/components/base/keyboard";
 import { Notice } from "@/components/base/Notice";
 import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { DeleteAction } from "@/components/form/DeleteAction";
 import { ReadField } from "@/components/form/ReadField";
-import { confirmDiscard, useLeaveGuard } from "@/components/form/useLeaveGuard";
+import { useLeaveGuard } from "@/components/form/useLeaveGuard";
+import { FormulaEditor } from "@/components/formula/FormulaEditor";
+import { useFormulaDraft } from "@/components/formula/useFormulaDraft";
 import { formulaSummary } from "@/components/history/formulaSummary";
-import { OperandFields } from "@/components/history/OperandFields";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
-import { type OperandEdits, recalculate, resultText } from "@/rules/history";
+import { settledLines } from "@/rules/calculator/draft";
+import { isFault } from "@/rules/calculator/evaluate";
+import { closersText } from "@/rules/calculator/formula";
+import { tokensOfLines } from "@/rules/calculator/lines";
+import {
+  type Calculated,
+  formulaOfRow,
+  notationOf,
+  resultText,
+  resultToSend,
+  workOut,
+} from "@/rules/history";
 import { problemOf } from "@/rules/input/reading";
 import { readNote } from "@/rules/input/text";
 import { allow, useLocked } from "@/state/access";
@@ -29,23 +41,35 @@ export function HistoryDetailScreen({ route }: ScreenProps<"HistoryDetail">): Re
   const t = useText();
   const once = useSingleTap();
   const locked = useLocked("change-history");
-  const [edits, setEdits] = useState<OperandEdits>({});
+  const formula = useFormulaDraft(formulaOfRow(item), notationOf(item.mode));
   const [noteText, setNoteText] = useState(item.note);
-  const { value, problems, fault } = recalculate(item, edits);
   const note = readNote(noteText);
-  const noteChanged = noteText !== item.note;
-  const leave = useLeaveGuard(noteChanged || Object.keys(edits).length > 0);
+  const isEdited = formula.isCorrected || noteText !== item.note;
+  const leave = useLeaveGuard(isEdited);
+  const isValid =
+    note.ok && !(formula.isCorrected && (formula.draft.problem || isFault(formula.outcome)));
 
+  /** Stores the corrections and the note. Null when they cannot be taken up. */
+  const keep = async (saved: boolean): Promise<Calculated | null> => {
+    const lines = settledLines(formula.draft);
+    if (!lines || !note.ok || !allow("change-history")) return null;
+    const row = formula.isCorrected ? workOut(tokensOfLines(lines), formula.notation) : item;
+    if (isFault(row)) {
+      toast({ text: t.calculator.faults[row], danger: true });
+      return null;
+    }
+    const { mode, tokens, result } = row;
+    const stored = await changeRow(item, { mode, tokens, result, note: note.value, saved });
+    if (stored) toast({ text: t.common.saved });
+    return row;
+  };
   const save = async (): Promise<void> => {
-    if (!allow("change-history") || !value || !note.ok) return;
-    const change = { tokens: value.tokens, result: value.result, note: note.value, saved: true };
-    if (await changeRow(item, change)) toast({ text: t.common.saved });
-    leave();
+    if (await keep(true)) leave();
   };
   const sendResult = async (): Promise<void> => {
-    // Trying other numbers is what the button is for, but a typed note is worth the question.
-    if (!value || (noteChanged && !(await confirmDiscard(t)))) return;
-    sendToCalculator(value.result);
+    const row = isEdited ? await keep(item.saved) : item;
+    if (!row) return;
+    sendToCalculator(resultToSend(row));
     leave(() => open("Calculator"));
   };
   const remove = (): Promise<boolean> => {
@@ -65,56 +89,46 @@ export function HistoryDetailScreen({ route }: ScreenProps<"HistoryDetail">): Re
         />
       }
     >
-      <View className="gap-2 px-4 pb-2">
-        <AccentCard
-          main={{
-            label: t.history.result,
-            value: value ? resultText(item.mode, value.result) : "–",
-            testID: "history-result",
-          }}
-        />
-        {fault && <Notice danger text={t.calculator.faults[fault]} />}
-      </View>
-      <Form
-        buttons={
-          <>
-            <Button
-              grow
-              look="soft"
-              label={t.history.useResult}
-              disabled={!value}
-              onPress={sendResult}
+      {formula.draft.selected === null && (
+        <View className="gap-2 px-4 pb-3">
+          {locked && <Notice text={t.history.readOnly} />}
+          <Group>
+            <ReadField
+              multiline
+              style={{ maxHeight: 88 }}
+              label={t.history.note}
+              placeholder={t.common.optional}
+              value={noteText}
+              problem={problemOf(note)}
+              readOnly={locked}
+              onChangeText={setNoteText}
             />
-            <Button
-              grow
-              label={t.common.save}
-              locked={locked}
-              disabled={!value || !note.ok}
-              onPress={() => once(save)}
-            />
-          </>
-        }
-      >
-        {locked && <Notice text={t.history.readOnly} />}
-        <OperandFields
-          item={item}
-          edits={edits}
-          problems={problems}
-          readOnly={locked}
-          onEdit={(index, text) => setEdits({ ...edits, [index]: text })}
-        />
-        <Group>
-          <ReadField
-            multiline
-            label={t.history.note}
-            placeholder={t.common.optional}
-            value={noteText}
-            problem={problemOf(note)}
-            readOnly={locked}
-            onChangeText={setNoteText}
+          </Group>
+        </View>
+      )}
+      <FormulaEditor
+        formula={formula}
+        label={t.history.result + closersText(item.closedBy ? [item.closedBy] : [])}
+        storedResult={resultText(item.mode, item.result)}
+      />
+      <AboveKeyboard>
+        <ButtonBar>
+          <Button
+            grow
+            look="soft"
+            label={t.history.useResult}
+            disabled={!isValid}
+            onPress={() => once(sendResult)}
           />
-        </Group>
-      </Form>
+          <Button
+            grow
+            label={t.common.save}
+            locked={locked}
+            disabled={!isValid}
+            onPress={() => once(save)}
+          />
+        </ButtonBar>
+      </AboveKeyboard>
     </Page>
   );
 }

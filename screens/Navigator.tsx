@@ -6,6 +6,7 @@ import { BottomBar } from "@/components/shell/BottomBar";
 
 import { CalculatorScreen } from "./CalculatorScreen";
 import { ConversionScreen } from "./ConversionScreen";
+import { FormulaScreen } from "./FormulaScreen";
 import { HistoryDetailScreen } from "./HistoryDetailScreen";
 import { HistoryScreen } from "./HistoryScreen";
 import { HolidaysScreen } from "./HolidaysScreen";
@@ -48,11 +49,16 @@ export function Navigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Formula" getComponent={() => FormulaScreen} options={NO_SWIPE} />
       <Stack.Screen name="TaxTotals" getComponent={() => TaxTotalsScreen} options={NO_SWIPE} />
       <Stack.Screen name="TimeMode" getComponent={() => TimeModeScreen} options={NO_SWIPE} />
       <Stack.Screen name="Margin" getComponent={() => MarginScreen} />
       <Stack.Screen name="Conversion" getComponent={() => ConversionScreen} />
-      <Stack.Screen name="HistoryDetail" getComponent={() => HistoryDetailScreen} />
+      <Stack.Screen
+        name="HistoryDetail"
+        getComponent={() => HistoryDetailScreen}
+        options={NO_SWIPE}
+      />
       <Stack.Screen name="PersonEdit" getComponent={() => PersonEditScreen} />
       <Stack.Screen name="PersonDetail" getComponent={() => PersonDetailScreen} />
       <Stack.Screen name="WorkEntry" getComponent={() => WorkEntryScreen} />

@@ -12,7 +12,7 @@ import type { Person } from "@/rules/work/person";
 
 export type TabRoutes = Record<Tab, undefined>;
 
-export type StackRoutes = Record<Exclude<Destination, Tab> | "Holidays", undefined> & {
+export type StackRoutes = Record<Exclude<Destination, Tab> | "Formula" | "Holidays", undefined> & {
   Tabs: NavigatorScreenParams<TabRoutes>;
   HistoryDetail: { item: HistoryItem };
   PersonEdit: { person?: Person };

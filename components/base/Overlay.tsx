@@ -4,6 +4,7 @@ import { create } from "zustand";
 
 import { useText } from "@/locales/TextProvider";
 
+import { shieldLastTouch } from "./DoubleTapShield";
 import { onEscape } from "./escape";
 import { Tap } from "./Tap";
 
@@ -24,6 +25,8 @@ export function dismissOverlay(): void {
 export function showOverlay(content: ReactElement, onDismiss?: () => void): void {
   dismissOverlay();
   Keyboard.dismiss();
+  // A key can open a sheet too, and keys raise no shield of their own.
+  shieldLastTouch();
   useOverlay.setState({ shown: { content, onDismiss } });
 }
 

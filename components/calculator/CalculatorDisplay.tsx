@@ -1,81 +1,81 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { announce } from "@/components/base/announce";
-import { DisplayCard, useDisplaySizes } from "@/components/keypad/DisplayCard";
+import { showOverlay } from "@/components/base/Overlay";
+import { DisplayCard } from "@/components/keypad/DisplayCard";
 import { DisplayFooter } from "@/components/keypad/DisplayFooter";
-import { DisplayValue } from "@/components/keypad/DisplayValue";
-import { ExpressionLine } from "@/components/keypad/ExpressionLine";
-import { PadSwitch } from "@/components/keypad/PadSwitch";
+import { DisplayValue, ValueButton } from "@/components/keypad/DisplayValue";
+import { isRefusal } from "@/components/keypad/status";
+import { useSpokenResult } from "@/components/keypad/useSpokenResult";
+import { TrialNotice } from "@/components/purchase/TrialNotice";
 import { useText } from "@/locales/TextProvider";
-import { shownNumber, shownText } from "@/rules/calculator/display";
-
-import { tokensOf } from "@/rules/calculator/tape";
-
+import { shownNumber, shownTaxStep } from "@/rules/calculator/display";
 import { myriadReading } from "@/rules/number/format";
-import { TAX_RATES } from "@/rules/tax/tax";
-import { chooseRate, useCalculator } from "@/state/calculator";
+import { calculatorStore, leaveCalculator, useCalculator } from "@/state/calculator";
 
-import { Indicators } from "./Indicators";
-import { spokenResult, statusText } from "./status";
+import { DisplayHeader } from "./DisplayHeader";
+import { FormulaButton } from "./FormulaButton";
+import { NumberMenu } from "./NumberMenu";
+import { shownText, spokenResult, statusText } from "./status";
 
 // Each part subscribes to what it shows, so a digit redraws the number and its reading alone.
 
-const SWITCH_WIDTH = 112;
-
-function RateSwitch(): ReactElement {
+function Value(): ReactElement {
   const t = useText();
-  const rate = useCalculator((state) => state.rate);
+  const text = useCalculator(shownText);
+  const isTax = useCalculator((state) => shownTaxStep(state)?.shows === "tax");
   return (
-    <PadSwitch
-      name="rate"
-      width={SWITCH_WIDTH}
-      label={t.calculator.rate}
-      options={TAX_RATES}
-      value={rate}
-      nameOf={(option) => `${option}%`}
-      onChange={chooseRate}
+    <DisplayValue
+      testID="display-value"
+      text={text}
+      label={isTax ? t.calculator.taxWords.tax : undefined}
     />
   );
 }
 
 function Footer(): ReactElement {
   const t = useText();
-  const text = useCalculator((state) => statusText(state, t));
-  const danger = useCalculator((state) => state.fault !== null);
+  const status = useCalculator((state) => statusText(state, t));
+  const danger = useCalculator(isRefusal);
   // A remark needs the whole line.
-  const reading = useCalculator((state) =>
-    state.remark ? "" : myriadReading(shownNumber(state) ?? ""),
+  const reading = useCalculator((state) => (state.remark ? "" : myriadReading(shownNumber(state))));
+  return (
+    <DisplayFooter testID="display-reading" status={status} danger={danger} reading={reading} />
   );
-  return <DisplayFooter testID="display-reading" status={text} danger={danger} reading={reading} />;
 }
 
-export function CalculatorDisplay(): ReactElement {
-  const t = useText();
-  const { width } = useDisplaySizes();
-  useEffect(
-    () =>
-      useCalculator.subscribe((state, before) => {
-        const spoken = state.rate === before.rate && spokenResult(state, t);
-        if (spoken) announce(spoken);
-      }),
-    [t],
+/** The trial's terms stand in the empty display, clear of its 0. */
+function Welcome(): ReactElement | null {
+  const isEmpty = useCalculator(
+    ({ tape, entry, earlier, fault, undo, remark }) =>
+      !(tape ?? entry ?? fault ?? undo ?? remark ?? earlier[0]),
   );
+  if (!isEmpty) return null;
+  return (
+    <View pointerEvents="none" className="absolute left-0 right-8 top-1">
+      <TrialNotice />
+    </View>
+  );
+}
+
+function openMenu(): void {
+  leaveCalculator();
+  showOverlay(<NumberMenu state={calculatorStore.getState()} />);
+}
+
+export function CalculatorDisplay({ onOpenFormula }: { onOpenFormula: () => void }): ReactElement {
+  useSpokenResult(calculatorStore, spokenResult);
   return (
     <DisplayCard>
-      <View className="grow flex-row items-start gap-2 pt-1">
-        <RateSwitch />
-        <Indicators width={width - SWITCH_WIDTH - 8} />
+      <DisplayHeader />
+      <View className="grow">
+        <FormulaButton onOpen={onOpenFormula} />
+        <ValueButton onPress={openMenu}>
+          <Value />
+        </ValueButton>
+        <Footer />
+        <Welcome />
       </View>
-      <ExpressionLine
-        testID="display-expression"
-        store={useCalculator}
-        formulaOf={(state) => state.tape}
-        tokensOf={tokensOf}
-        isClosed={(state) => state.result !== null}
-      />
-      <DisplayValue testID="display-value" store={useCalculator} textOf={shownText} />
-      <Footer />
     </DisplayCard>
   );
 }

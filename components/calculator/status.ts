@@ -1,23 +1,32 @@
+import { noticeText } from "@/components/keypad/status";
 import type { Catalogue } from "@/locales/en";
-import { shownText } from "@/rules/calculator/display";
-import { taxLabel } from "@/rules/calculator/formula";
+import { invoiceFigure, shownNumber, shownTaxStep } from "@/rules/calculator/display";
+import { KEY_SIGNS, taxLabel } from "@/rules/calculator/formula";
 import type { Calculator } from "@/rules/calculator/state";
-import { shownTaxStep } from "@/rules/calculator/taxKeys";
+import { withCommas } from "@/rules/number/format";
 
-/** The words beside the number: the cause of an E, a remark, or which tax figure it is. */
-export function statusText(state: Calculator, { calculator }: Catalogue): string {
-  if (state.fault) return calculator.pressC(calculator.faults[state.fault]);
-  if (state.remark) return calculator.remarks[state.remark];
+/** What the number is, where it is more than a typed number or a plain result. */
+function nameOfNumber(state: Calculator, { calculator }: Catalogue): string {
+  const closer = state.closers.at(-1);
+  if (closer && closer !== "equals") return `${KEY_SIGNS[closer]} ${calculator.wentTo[closer]}`;
+  if (state.entry?.recalled) return calculator.recalled[state.entry.recalled];
   const step = shownTaxStep(state);
-  // Once a sum is closed, the number is no longer its last item's tax figure.
-  return step && !(state.result && step.scope === "item")
-    ? taxLabel(step, calculator.taxWords)
-    : "";
+  if (!step) return "";
+  const invoice = invoiceFigure(state);
+  const label = taxLabel(step, calculator.taxWords);
+  return invoice === null ? label : calculator.besideInvoice(label, withCommas(invoice));
 }
 
-/** What a screen reader says after a key. Typing is silent, as the key has just been named. */
+/** The words under the number. */
+export function statusText(state: Calculator, t: Catalogue): string {
+  return noticeText(state, t) || nameOfNumber(state, t);
+}
+
+/** The number as the display shows it, or null for E. */
+export function shownText(state: Calculator): string | null {
+  return state.fault ? null : withCommas(shownNumber(state));
+}
+
 export function spokenResult(state: Calculator, t: Catalogue): string {
-  const status = statusText(state, t);
-  if (state.entry?.origin === "typed") return status;
-  return `${status} ${shownText(state) ?? ""}`.trim();
+  return `${statusText(state, t)} ${shownText(state) ?? ""}`;
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useWindowSize } from "@/theme/sizing";
 
 export interface DisplaySizes {
+  isShort: boolean;
   /** The room for a line of text. */
   width: number;
   value: number;
@@ -12,23 +13,28 @@ export interface DisplaySizes {
   lineHeight: number;
 }
 
-/** A short screen has no height to spare, so its display does not follow the text size far. */
+/** A short screen has no height to spare, so its display does not follow the text size. */
 export function useDisplaySizes(): DisplaySizes {
   const { width, height, textScale } = useWindowSize();
   const isShort = height < 700;
-  const scale = isShort ? Math.min(textScale, 1.1) : textScale;
-  const line = (isShort ? 15 : 18) * scale;
+  const line = isShort ? 15 : 17 * textScale;
   return {
+    isShort,
     width: width - 48,
-    value: (isShort ? 38 : 56) * Math.min(scale, 1.3),
+    value: isShort ? (height < 600 ? 34 : 44) : 54 * Math.min(textScale, 1.3),
     line,
-    lineHeight: Math.ceil(line * 1.6),
+    lineHeight: Math.ceil(line * 1.33),
   };
 }
 
 /** The card above a keypad. It takes the height that the keypad leaves. */
 export function DisplayCard({ children }: PropsWithChildren): ReactElement {
+  const { isShort } = useDisplaySizes();
   return (
-    <View className="mx-3 my-2 grow justify-end rounded-2xl bg-card px-3 py-2">{children}</View>
+    <View
+      className={`mx-3 grow rounded-2xl bg-card px-3 ${isShort ? "my-0.5 py-1" : "mb-2 mt-1 py-2"}`}
+    >
+      {children}
+    </View>
   );
 }

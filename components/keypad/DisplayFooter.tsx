@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { chipLook, CHIP_PADDING } from "@/components/base/Chip";
-import { FitText } from "@/components/base/FitText";
+import { fitFontSize, TABULAR } from "@/theme/sizing";
 
 import { useDisplaySizes } from "./DisplayCard";
 
@@ -15,31 +15,31 @@ interface Props {
   testID: string;
 }
 
-/** The share of the line that a status may take beside a reading. */
-const STATUS_SHARE = 0.42;
-
 /** The line under the large number. Its height never changes, and a key only changes its texts. */
 export function DisplayFooter({ status, danger, reading, testID }: Props): ReactElement {
   const { width, line, lineHeight } = useDisplaySizes();
-  const statusWidth = width * (reading ? STATUS_SHARE : 1);
+  const fontSize = fitFontSize(status + reading, width - CHIP_PADDING, line);
+  const statusSize = Math.min(fontSize, Math.round(line * 0.85));
   return (
-    <View style={{ height: lineHeight }} className="flex-row items-center">
-      <FitText
+    <View style={{ height: lineHeight }} className="flex-row items-center web:[contain:strict]">
+      <Text
         testID="display-status"
-        width={statusWidth - CHIP_PADDING}
-        size={line * 0.85}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ ...TABULAR, fontSize: statusSize, lineHeight: lineHeight - 2 }}
         className={status ? chipLook(danger) : "bg-card text-ink"}
       >
         {status}
-      </FitText>
-      <FitText
+      </Text>
+      <Text
         testID={testID}
-        width={status ? width - statusWidth : width}
-        size={line}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ ...TABULAR, fontSize, lineHeight }}
         className="flex-1 text-right text-muted"
       >
         {reading}
-      </FitText>
+      </Text>
     </View>
   );
 }

@@ -1,59 +1,65 @@
-import type { ReactElement } from "react";
-import { type StoreApi, useStore } from "zustand";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Text } from "react-native";
 
 import { FitText } from "@/components/base/FitText";
 import { Tap } from "@/components/base/Tap";
-import { toast } from "@/components/base/Toast";
-import { copyText } from "@/device/clipboard";
 import { useText } from "@/locales/TextProvider";
 
 import { useDisplaySizes } from "./DisplayCard";
 
-interface Props<State> {
-  store: StoreApi<State>;
+interface Props {
   /** The number as shown, or null for E. */
-  textOf: (state: State) => string | null;
+  text: string | null;
+  /** Names a number that must not be taken for an amount, and sets it apart. */
+  label?: string;
   testID: string;
 }
 
-function Digits<State>({ store, textOf, testID }: Props<State>): ReactElement {
+/** The large number. It keeps its place and its height whatever it shows. */
+export function DisplayValue({ text, label, testID }: Props): ReactElement {
   const { width, value } = useDisplaySizes();
-  const text = useStore(store, textOf);
+  const labelSize = Math.round(value * 0.45);
+  const tone = text === null ? "text-danger" : label ? "text-accent" : "text-ink";
   return (
-    <FitText
-      testID={testID}
-      width={width}
-      size={value}
-      className={`text-right font-bold ${text === null ? "text-danger" : "text-ink"}`}
-    >
-      {text ?? "E"}
-    </FitText>
+    <>
+      <FitText
+        testID={testID}
+        width={label ? width - labelSize * 3 : width}
+        size={value}
+        className={`text-right font-bold ${tone}`}
+      >
+        {text ?? "E"}
+      </FitText>
+      {label ? (
+        <Text
+          testID="display-label"
+          allowFontScaling={false}
+          style={{ fontSize: labelSize, lineHeight: Math.ceil(labelSize * 1.5) }}
+          className="absolute left-0 overflow-hidden rounded-lg bg-accent px-1.5 font-bold text-on-accent"
+        >
+          {label}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
-/** The large number. A long press copies it without its commas. */
-export function DisplayValue<State>(props: Props<State>): ReactElement {
+/** Holds the large number, and opens its menu on a tap or a long press. */
+export function ValueButton({
+  onPress,
+  children,
+}: PropsWithChildren<{ onPress: () => void }>): ReactElement {
   const t = useText();
-  const copy = async (): Promise<void> => {
-    const text = props.textOf(props.store.getState());
-    if (text === null) return;
-    const copied = await copyText(text.replace(/,|\.$/g, ""));
-    toast(
-      copied
-        ? { text: t.calculator.copied(text) }
-        : { text: t.calculator.copyFailed, danger: true },
-    );
-  };
+  const { value } = useDisplaySizes();
   return (
     <Tap
-      onPress={copy}
-      onLongPress={copy}
-      accessibilityHint={t.calculator.copyHint}
-      accessibilityActions={[{ name: "copy", label: t.calculator.copy }]}
-      onAccessibilityAction={copy}
-      className="web:select-none"
+      accessibilityHint={t.calculator.menuHint}
+      onPress={onPress}
+      onLongPress={onPress}
+      style={{ height: Math.ceil(value * 1.25) }}
+      className="justify-center active:opacity-60 web:select-none web:[contain:strict]"
     >
-      <Digits {...props} />
+      {children}
     </Tap>
   );
 }

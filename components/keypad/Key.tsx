@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { FitText } from "@/components/base/FitText";
@@ -7,10 +7,10 @@ import { LockMark } from "@/components/base/LockMark";
 import { useText } from "@/locales/TextProvider";
 import { fitFontSize } from "@/theme/sizing";
 
-import { activation } from "./activation";
 import type { KeyFace, KeyLook } from "./faces";
+import type { Target } from "./fingers";
 import { type Cell, placeOf } from "./grid";
-import type { Release } from "./TouchSurface";
+import { activation } from "./host";
 
 const LOOKS: Record<KeyLook, { box: string; text: string; size: number }> = {
   digit: { box: "bg-card", text: "font-medium text-ink", size: 28 },
@@ -21,43 +21,50 @@ const LOOKS: Record<KeyLook, { box: string; text: string; size: number }> = {
   main: { box: "bg-accent", text: "font-semibold text-on-accent", size: 30 },
 };
 
-interface Props<Name> {
-  ref: Ref<View>;
+interface Props<Name> extends KeyFace {
+  /** Where the key's view is put, for the keypad to shade. */
+  views: Map<Name, View | null>;
   cell: Cell<Name>;
-  face: KeyFace;
-  /** The whole keypad's size in points. */
-  pad: { width: number; height: number; textScale: number };
-  onPress: (cell: Cell<Name>) => Release;
+  padWidth: number;
+  padHeight: number;
+  textScale: number;
+  targetOf: (key: Name) => Target;
 }
 
 export function Key<Name extends string>({
-  ref,
+  views,
   cell,
-  face,
-  pad,
-  onPress,
+  padWidth,
+  padHeight,
+  textScale,
+  targetOf,
+  label,
+  spoken,
+  look,
+  icon,
+  sizedAs,
+  locked,
 }: Props<Name>): ReactElement {
   const t = useText();
-  const { locked } = face;
-  const look = LOOKS[face.look];
-  const width = (cell.right - cell.left) * pad.width - 5;
-  const tallest = Math.min(look.size * pad.textScale, (cell.bottom - cell.top) * pad.height * 0.72);
-  const size = fitFontSize(face.sizedAs ?? "", width, tallest);
+  const { box, text, size: usual } = LOOKS[look];
+  const width = (cell.right - cell.left) * padWidth - 5;
+  const tallest = Math.min(usual * textScale, (cell.bottom - cell.top) * padHeight * 0.72);
+  const size = fitFontSize(sizedAs ?? "", width, tallest);
   return (
     <View
-      ref={ref}
+      ref={(view) => void views.set(cell.key, view)}
       testID={`key-${cell.key}`}
       role="button"
-      aria-label={locked ? t.common.locked(face.spoken) : face.spoken}
+      aria-label={locked ? t.common.locked(spoken) : spoken}
       style={placeOf(cell)}
-      className={`absolute items-center justify-center border-t border-line ${cell.left > 0 ? "border-l" : ""} ${look.box}`}
-      {...activation(() => onPress(cell))}
+      className={`absolute items-center justify-center border-t border-line ${cell.left > 0 ? "border-l" : ""} ${box}`}
+      {...activation(targetOf(cell.key))}
     >
-      {face.icon ? (
-        <Icon name={face.icon} color="danger" size={Math.round(size * 1.2)} />
+      {icon ? (
+        <Icon name={icon} color="danger" size={Math.round(size * 1.2)} />
       ) : (
-        <FitText width={width} size={size} className={look.text}>
-          {face.label}
+        <FitText width={width} size={size} className={text}>
+          {label}
         </FitText>
       )}
       {locked && <LockMark />}

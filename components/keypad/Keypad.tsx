@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { tick } from "@/device/haptics";
@@ -7,10 +7,11 @@ import { useText } from "@/locales/TextProvider";
 import { MIN_TARGET, useWindowSize } from "@/theme/sizing";
 
 import type { KeyFace } from "./faces";
-import { type Cell, cellAt, cellsOf, type Grid, weightsOf } from "./grid";
+import type { Target } from "./fingers";
+import { cellAt, cellsOf, fitGrid, type Grid } from "./grid";
+import { onTyping, setOpacity } from "./host";
 import { Key } from "./Key";
-import { setOpacity } from "./setOpacity";
-import { type Release, usePad } from "./TouchSurface";
+import { usePad } from "./TouchSurface";
 
 /** A held key lets the keypad's darker ground show through. */
 const HELD_OPACITY = 0.6;
@@ -31,43 +32,52 @@ export function Keypad<Name extends string>({
   onKey,
 }: Props<Name>): ReactElement {
   const t = useText();
-  const room = useWindowSize();
+  const { width, height: windowHeight, textScale } = useWindowSize();
   const [views] = useState(() => new Map<Name, View | null>());
-  const cells = cellsOf(grid);
-  const weights = weightsOf(grid);
-  const minHeight =
-    Math.ceil((MIN_TARGET / Math.min(...weights)) * weights.reduce((sum, weight) => sum + weight)) +
-    1;
-  const pad = { ...room, height: Math.max(minHeight, Math.round(room.height * share)) };
+  const { weights, height, minHeight } = fitGrid(grid, windowHeight * share, MIN_TARGET);
+  const cells = cellsOf({ rows: grid.rows, weights });
 
-  const press = (cell: Cell<Name>): Release => {
-    const view = views.get(cell.key);
-    onKey(cell.key);
-    tick();
-    if (view) setOpacity(view, HELD_OPACITY);
-    return () => view && setOpacity(view, 1);
-  };
+  const targetOf = (key: Name): Target => ({
+    press: () => {
+      onKey(key);
+      tick();
+    },
+    shade: (isHeld) => {
+      const view = views.get(key);
+      if (view) setOpacity(view, isHeld ? HELD_OPACITY : 1);
+    },
+  });
   const ref = usePad((x, y) => {
     const cell = cellAt(cells, x, y);
-    return cell ? press(cell) : null;
+    return cell ? targetOf(cell.key) : null;
   });
+  useEffect(() => {
+    const type = (name: string): boolean => {
+      const key = grid.rows.flat().find((known) => known === name);
+      if (key) onKey(key);
+      return key !== undefined;
+    };
+    return ref.current ? onTyping(ref.current, type) : undefined;
+  }, [grid, onKey, ref]);
 
   return (
     <View
       ref={ref}
       testID="keypad"
       collapsable={false}
-      style={{ height: pad.height, minHeight }}
+      style={{ height, minHeight }}
       className="shrink bg-muted web:touch-none web:select-none web:[contain:strict]"
     >
       {cells.map((cell) => (
         <Key
           key={cell.key}
-          ref={(view) => void views.set(cell.key, view)}
+          views={views}
           cell={cell}
-          face={faceOf(cell.key, t)}
-          pad={pad}
-          onPress={press}
+          {...faceOf(cell.key, t)}
+          padWidth={width}
+          padHeight={height}
+          textScale={textScale}
+          targetOf={targetOf}
         />
       ))}
     </View>

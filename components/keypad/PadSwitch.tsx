@@ -6,9 +6,10 @@ import { type SegmentedProps, SEGMENTS } from "@/components/base/Segmented";
 import { tick } from "@/device/haptics";
 import { useWindowSize } from "@/theme/sizing";
 
-import { activation } from "./activation";
+import type { Target } from "./fingers";
 import { cellAt, cellsOf } from "./grid";
-import { type Release, usePad } from "./TouchSurface";
+import { activation } from "./host";
+import { usePad } from "./TouchSurface";
 
 interface Props<T> extends SegmentedProps<T> {
   /** Each option's test id is this, a dash and the option. */
@@ -27,15 +28,17 @@ export function PadSwitch<T extends string | number>({
   onChange,
 }: Props<T>): ReactElement {
   const { textScale } = useWindowSize();
-  const choose = (option: T): Release => {
-    onChange(option);
-    tick();
-    return () => undefined;
-  };
+  const targetOf = (option: T): Target => ({
+    press: () => {
+      onChange(option);
+      tick();
+    },
+    shade: () => undefined,
+  });
   const cells = cellsOf({ rows: [options] });
   const ref = usePad((x, y) => {
     const cell = cellAt(cells, x, y);
-    return cell ? choose(cell.key) : null;
+    return cell ? targetOf(cell.key) : null;
   });
   return (
     <View
@@ -54,9 +57,9 @@ export function PadSwitch<T extends string | number>({
           aria-label={nameOf(option)}
           aria-checked={option === value}
           className={SEGMENTS.slot}
-          {...activation(() => choose(option))}
+          {...activation(targetOf(option))}
         >
-          <View className={SEGMENTS.face(option === value)}>
+          <View collapsable={false} className={SEGMENTS.face(option === value)}>
             <FitText
               width={width / options.length - 8}
               size={15 * textScale}

@@ -8,39 +8,48 @@ import {
   useRef,
   useState,
 } from "react";
-import { type GestureResponderEvent, View } from "react-native";
+import { Dimensions, type GestureResponderEvent, Platform, View } from "react-native";
 
-import { pageFrame } from "./pageFrame";
+import { Fingers, type Target, type Touch } from "./fingers";
+import { pageFrame } from "./host";
 
-/** Lets go of a key. */
-export type Release = () => void;
+/** Android's back swipe starts as an ordinary touch, up to this far from either side. */
+const EDGE = Platform.OS === "ios" ? 0 : 40;
 
-/** Presses the key at a point, given in fractions of the pad. Null when the point is outside. */
-type Land = (x: number, y: number) => Release | null;
+/** The key at a point, given in fractions of the pad. Null when the point is outside. */
+type Find = (x: number, y: number) => Target | null;
 
-type Pads = Map<RefObject<View | null>, Land>;
+type Pads = Map<RefObject<View | null>, Find>;
 
 const PadsContext = createContext<Pads | null>(null);
 
 /** Makes the view that takes the returned ref a pad of the surrounding `TouchSurface`. */
-export function usePad(land: Land): RefObject<View | null> {
+export function usePad(find: Find): RefObject<View | null> {
   const pads = use(PadsContext);
   const ref = useRef<View>(null);
   useEffect(() => {
-    pads?.set(ref, land);
+    pads?.set(ref, find);
     return () => void pads?.delete(ref);
-  }, [pads, land]);
+  }, [pads, find]);
   return ref;
 }
 
-function landOn(pads: Pads, pageX: number, pageY: number): Release | null {
-  for (const [ref, land] of pads) {
+function targetAt(pads: Pads, pageX: number, pageY: number): Target | null {
+  for (const [ref, find] of pads) {
     const frame = ref.current && pageFrame(ref.current);
-    const release =
-      frame && land((pageX - frame.x) / frame.width, (pageY - frame.y) / frame.height);
-    if (release) return release;
+    const target = frame && find((pageX - frame.x) / frame.width, (pageY - frame.y) / frame.height);
+    if (target) return target;
   }
   return null;
+}
+
+function changedIn(event: GestureResponderEvent): (Touch & { y: number })[] {
+  return Array.from(event.nativeEvent.changedTouches, (touch) => ({
+    id: touch.identifier,
+    x: touch.pageX,
+    y: touch.pageY,
+    at: touch.timestamp ?? event.timeStamp,
+  }));
 }
 
 /**
@@ -50,26 +59,21 @@ function landOn(pads: Pads, pageX: number, pageY: number): Release | null {
  */
 export function TouchSurface({ children }: PropsWithChildren): ReactElement {
   const [pads] = useState<Pads>(() => new Map());
-  const [fingers] = useState(() => new Map<string, { at: number; release: Release | null }>());
+  const [fingers] = useState(() => new Fingers());
 
   const land = (event: GestureResponderEvent): void => {
-    for (const touch of Array.from(event.nativeEvent.changedTouches)) {
-      const at = touch.timestamp ?? event.timeStamp;
-      const known = fingers.get(touch.identifier);
-      // Fingers that land together on two views are all reported to both.
-      if (known?.at === at) continue;
-      known?.release?.();
-      fingers.set(touch.identifier, { at, release: landOn(pads, touch.pageX, touch.pageY) });
+    const stillDown = Array.from(event.nativeEvent.touches, (touch) => touch.identifier);
+    const { width } = Dimensions.get("window");
+    for (const touch of changedIn(event)) {
+      const atEdge = Math.min(touch.x, width - touch.x) < EDGE;
+      fingers.land(touch, stillDown, atEdge, () => targetAt(pads, touch.x, touch.y));
     }
   };
 
   const lift = (event: GestureResponderEvent): void => {
-    for (const { identifier } of Array.from(event.nativeEvent.changedTouches)) {
-      const release = fingers.get(identifier)?.release;
+    for (const touch of changedIn(event)) {
       // A browser would follow with a click, on whatever the key has opened under the finger.
-      if (release && event.cancelable) event.preventDefault();
-      release?.();
-      fingers.delete(identifier);
+      if (fingers.lift(touch) && event.cancelable) event.preventDefault();
     }
   };
 
@@ -79,8 +83,9 @@ export function TouchSurface({ children }: PropsWithChildren): ReactElement {
         collapsable={false}
         className="flex-1"
         onTouchStart={land}
+        onTouchMove={(event) => changedIn(event).forEach((touch) => fingers.move(touch))}
         onTouchEnd={lift}
-        onTouchCancel={lift}
+        onTouchCancel={(event) => changedIn(event).forEach(({ id }) => fingers.cancel(id))}
       >
         {children}
       </View>

@@ -4,11 +4,13 @@ import type { Catalogue } from "@/locales/en";
 import { withCommas } from "@/rules/number/format";
 
 /** Copies plain digits, which any other app can read, and says whether it could. */
-export async function copyNumber(digits: string, { calculator }: Catalogue): Promise<void> {
+export async function copyNumber(
+  digits: string,
+  { calculator }: Catalogue,
+  shown: string = withCommas(digits),
+): Promise<void> {
   const copied = await copyText(digits);
   toast(
-    copied
-      ? { text: calculator.copied(withCommas(digits)) }
-      : { text: calculator.copyFailed, danger: true },
+    copied ? { text: calculator.copied(shown) } : { text: calculator.copyFailed, danger: true },
   );
 }

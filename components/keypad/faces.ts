@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/base/Icon";
 import type { Catalogue } from "@/locales/en";
-import { OPERATOR_SIGNS } from "@/rules/calculator/formula";
+import { KEY_SIGNS, OPERATOR_SIGNS } from "@/rules/calculator/formula";
 import { type CalculatorKey, OPERATOR_KEYS } from "@/rules/calculator/state";
 import { isDigitKey } from "@/rules/number/entry";
 
@@ -16,8 +16,6 @@ export interface KeyFace {
   sizedAs?: string;
   locked?: boolean;
 }
-
-const LABELS = { percent: "%", gt: "GT", "m-plus": "M+", "m-minus": "M−", mr: "MR" } as const;
 
 /** How a key looks and sounds, on whichever keypad it stands. */
 export function faceOf(key: CalculatorKey | "sign", t: Catalogue): KeyFace {
@@ -46,7 +44,9 @@ export function faceOf(key: CalculatorKey | "sign", t: Catalogue): KeyFace {
       return { label: key.toUpperCase(), spoken, look: "clear" };
     case "backspace":
       return { label: spoken, spoken, look: "clear", icon: "backspace" };
+    case "percent":
+      return { label: "%", spoken, look: "function" };
     default:
-      return { label: LABELS[key], spoken, look: "function" };
+      return { label: KEY_SIGNS[key], spoken, look: "function" };
   }
 }

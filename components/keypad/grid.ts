@@ -14,8 +14,25 @@ export interface Cell<Key> {
   bottom: number;
 }
 
-export function weightsOf({ rows, weights }: Grid<unknown>): number[] {
+/** Safe areas and bars can press a keypad below the height that it wants. */
+const ROOM_TO_SHRINK = 1.1;
+
+function weightsOf({ rows, weights }: Grid<unknown>): number[] {
   return rows.map((_, row) => weights?.[row] ?? 1);
+}
+
+/** A keypad as near to `wanted` high as rows of `least` allow. Short of room, its rows are equal. */
+export function fitGrid(
+  grid: Grid<unknown>,
+  wanted: number,
+  least: number,
+): { weights: number[]; height: number; minHeight: number } {
+  const needs = (weights: readonly number[]): number =>
+    Math.ceil((least / Math.min(...weights)) * weights.reduce((sum, weight) => sum + weight)) + 1;
+  const own = weightsOf(grid);
+  const weights = wanted >= needs(own) * ROOM_TO_SHRINK ? own : own.map(() => 1);
+  const minHeight = needs(weights);
+  return { weights, minHeight, height: Math.max(minHeight, Math.round(wanted)) };
 }
 
 export function cellsOf<Key>(grid: Grid<Key>): Cell<Key>[] {
@@ -47,17 +64,18 @@ export function cellAt<Key>(
 
 type Percent = `${number}%`;
 
+/** By its edges, so that neighbours round to the same pixel and leave no gap. */
 export function placeOf({
   left,
   top,
   right,
   bottom,
-}: Cell<unknown>): Record<"left" | "top" | "width" | "height", Percent> {
+}: Cell<unknown>): Record<"left" | "top" | "right" | "bottom", Percent> {
   const percent = (fraction: number): Percent => `${fraction * 100}%`;
   return {
     left: percent(left),
     top: percent(top),
-    width: percent(right - left),
-    height: percent(bottom - top),
+    right: percent(1 - right),
+    bottom: percent(1 - bottom),
   };
 }

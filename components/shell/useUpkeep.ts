@@ -2,7 +2,9 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { checkAccess } from "@/state/access";
+import { leaveCalculator } from "@/state/calculator";
 import { writeNow } from "@/state/database";
+import { writeDesksNow } from "@/state/desks";
 import { watchStore } from "@/state/purchase";
 
 const MINUTE = 60_000;
@@ -14,6 +16,8 @@ export function useUpkeep(): void {
     const stopWatching = watchStore();
     const subscription = AppState.addEventListener("change", () => {
       checkAccess();
+      leaveCalculator();
+      writeDesksNow();
       void writeNow();
     });
     return () => {

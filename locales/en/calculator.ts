@@ -1,3 +1,5 @@
+import { count } from "./count";
+
 export const calculator = {
   keys: {
     "00": "Double zero",
@@ -15,6 +17,7 @@ export const calculator = {
     "m-plus": "M+, memory plus",
     "m-minus": "M−, memory minus",
     mr: "MR, memory recall",
+    mc: "MC, memory clear",
     ac: "AC, all clear",
     c: "C, clear",
     backspace: "Backspace",
@@ -22,23 +25,55 @@ export const calculator = {
   },
   calculator: {
     rate: "Tax rate",
-    taxWords: { "tax-in": "Tax-In", "tax-out": "Tax-Out", tax: "Tax" },
-    copyHint: "Long press to copy",
+    taxWords: {
+      "tax-in": "Tax-In",
+      "tax-out": "Tax-Out",
+      tax: "Tax",
+      atRate: (word: string, rate: number): string => `${word} ${rate}%`,
+    },
+    withFigure: (name: string, figure: string): string => ` (${name}\u00a0${figure})`,
+    besideInvoice: (label: string, figure: string): string => `${label} · Invoice ${figure}`,
+    recalled: { gt: "GT Grand total", mr: "MR Memory" },
+    wentTo: { "m-plus": "Added to memory", "m-minus": "Taken from memory" },
+    count: (numbers: number): string => `#${numbers}`,
+    countHint: "The count of numbers. Opens the formula as a list",
+    grandTotal: (results: number, total: string): string => `GT (${results}) ${total}`,
+    holdsGrandTotal: (results: number, total: string): string =>
+      `Grand total ${total}, of ${count(results, "result", "results")}`,
+    holdsMemory: (amount: string): string => `Memory ${amount}`,
+    menuHint: "Opens Copy, Paste and more",
     copy: "Copy",
     copied: (number: string): string => `Copied ${number}`,
     copyFailed: "The number could not be copied",
-    holdsGrandTotal: "Grand total in use",
-    holdsMemory: "Memory in use",
+    paste: "Paste",
+    pasteFailed: "Nothing was pasted",
+    nothingToPaste: "The clipboard is empty, or reading it was not allowed",
+    amendments: { sign: "Change sign", round: "Round to the yen" },
     faults: {
       overflow: "Over 12 digits",
       "divide-by-zero": "Cannot divide by zero",
       unreadable: "This formula cannot be recalculated",
     },
     pressC: (cause: string): string => `${cause}. Press C`,
+    takeBack: "⌫ brings it back",
     remarks: {
       "memory-cleared": "Memory cleared",
-      "constant-needs-operation": "First press an operator and a number",
+      "constant-released": "Constant released",
+      "constant-needs-operation": "Press, for example, × 1.1 Constant",
       "formula-full": "Formula full. Press = and carry on",
     },
+  },
+  formula: {
+    title: "Formula",
+    done: "Done",
+    number: "Tap a line to correct it",
+    runningTotal: "Running total",
+    total: "Total",
+    insert: "Insert",
+    remove: "Remove",
+    removed: "Line removed",
+    full: "The formula is full",
+    spokenLine: (position: number | null, line: string, total: string): string =>
+      `${position === null ? "" : `Line ${position}, `}${line}, total ${total}`,
   },
 };

@@ -89,7 +89,7 @@ test("8. after 31 days Constant is locked, history is read-only and export works
 
   await app.tab("History");
   await app.text("2 × 3").tap();
-  await expect(app.id("history-result")).toHaveText("6");
+  await expect(app.id("formula-result")).toHaveText("6");
   await expect(app.field("Number 1")).not.toBeEditable();
   await expect(app.field("Note")).not.toBeEditable();
   await app.back();
@@ -159,8 +159,8 @@ test("12. a corrected history row recalculates, and its result goes to the calcu
   await app.keys("1000 * 1.1 =");
   await app.tab("History");
   await app.text("1,000 × 1.1").tap();
-  await app.fill({ "Number 1": "2000" });
-  await expect(app.id("history-result")).toHaveText("2,200");
+  await app.retype(1, "2000");
+  await expect(app.id("formula-result")).toHaveText("2,200");
   await app.tap("Use result");
   await expect(app.id("display-value")).toHaveText("2,200");
 });

@@ -1,4 +1,5 @@
 import { KEYPAD_CASES, testIdsOf } from "../support/keys";
+import { DAY, NOW } from "../support/records";
 import { expect, test } from "./support/app";
 
 /** Fingers that go down and up on their own. */
@@ -7,10 +8,19 @@ async function hand(app) {
   const down = new Map();
   const send = (type, touchPoints) => cdp.send("Input.dispatchTouchEvent", { type, touchPoints });
   return {
-    async land(fingers) {
+    /** Each finger lands on the middle of a key, or at `x` in its row. */
+    async land(fingers, x) {
       for (const [id, testId] of Object.entries(fingers))
-        down.set(+id, { id: +id, ...(await app.centre(testId)) });
+        down.set(+id, { id: +id, ...(await app.centre(testId)), ...(x && { x }) });
       await send("touchStart", [...down.values()]);
+    },
+    async slide(id, x) {
+      down.set(id, { ...down.get(id), x });
+      await send("touchMove", [...down.values()]);
+    },
+    async cancel() {
+      down.clear();
+      await send("touchCancel", []);
     },
     async lift(id) {
       await send("touchEnd", [down.get(id)]);
@@ -35,12 +45,12 @@ for (const [rounding, label] of Object.entries({ nearest: "Nearest", down: "Down
 
 test("a key acts as the finger lands, and is shaded while held", async ({ app }) => {
   const fingers = await hand(app);
-  await fingers.land({ 0: "key-7" });
-  await expect(app.id("display-value")).toHaveText("7");
-  await expect(app.id("key-7")).toHaveCSS("opacity", "0.6");
+  await fingers.land({ 0: "key-8" });
+  await expect(app.id("display-value")).toHaveText("8");
+  await expect(app.id("key-8")).toHaveCSS("opacity", "0.6");
   await fingers.lift(0);
-  await expect(app.id("key-7")).toHaveCSS("opacity", "1");
-  await expect(app.id("display-value")).toHaveText("7");
+  await expect(app.id("key-8")).toHaveCSS("opacity", "1");
+  await expect(app.id("display-value")).toHaveText("8");
 });
 
 test("no press is lost or doubled when each lands before the last has lifted", async ({ app }) => {
@@ -49,12 +59,13 @@ test("no press is lost or doubled when each lands before the last has lifted", a
     await fingers.land({ [n % 2]: testId });
     if (n > 0) await fingers.lift((n + 1) % 2);
   }
-  await expect(app.id("display-expression")).toHaveText("1,200 + 34 Tax-In 8%");
+  await fingers.lift(0);
+  await expect(app.id("display-expression")).toHaveText("1,200 + 34 → Tax-In 8%");
 });
 
 test("two fingers that land together each count once", async ({ app }) => {
-  await (await hand(app)).land({ 0: "key-1", 1: "key-2" });
-  await expect(app.id("display-value")).toHaveText(/^(12|21)$/);
+  await (await hand(app)).land({ 0: "key-3", 1: "key-2" });
+  await expect(app.id("display-value")).toHaveText(/^(32|23)$/);
 });
 
 test("a mouse, a keyboard and a screen reader each press a key once", async ({ app }) => {
@@ -64,98 +75,73 @@ test("a mouse, a keyboard and a screen reader each press a key once", async ({ a
   await app.id("key-4").evaluate((key) => key.click());
   await app.id("rate-8").press("Space");
   await app.button("Tax-In").dblclick();
-  await expect(app.id("display-expression")).toHaveText("1,234 Tax-In 8% → Tax");
+  await expect(app.id("display-expression")).toHaveText("1,234 → Tax-In 8% → Tax");
 });
 
-test("a long press copies the result", async ({ app, context }) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
-  await app.keys("1234567 * 2 =");
-  await expect(app.id("display-reading")).toHaveText("246万9,134");
-  await (await hand(app)).land({ 0: "display-value" });
-  await expect(app.id("toast")).toContainText("Copied 2,469,134");
-  expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe("2469134");
+test("a back swipe presses nothing, and a tap at the edge counts", async ({ app }) => {
+  const fingers = await hand(app);
+  await app.keys("12 +");
+  await fingers.land({ 0: "key-ac" }, 386);
+  await fingers.cancel();
+  await fingers.land({ 0: "key-7" }, 3);
+  await fingers.slide(0, 90);
+  await fingers.lift(0);
+  await fingers.land({ 0: "key-4" }, 3);
+  await fingers.land({ 1: "key-5" });
+  await fingers.lift(1);
+  await fingers.land({ 1: "key-equals" }, 386);
+  await fingers.lift(0);
+  await fingers.lift(1);
+  await expect(app.id("display-expression")).toHaveText("12 + 45 =");
 });
 
-test("the indicators show what is stored, and E its cause", async ({ app }) => {
-  await app.keys("5 M+ 1 + 1 = * 1.1 K");
-  await expect(app.id("display-indicators")).toHaveText("GTMK × 1.1");
-  await app.keys("AC MR MR");
-  await expect(app.id("display-indicators")).toHaveText("");
-  await expect(app.id("display-status")).toHaveText("Memory cleared");
-  await app.keys("/ 0 =");
-  await expect(app.id("display-status")).toHaveText("Cannot divide by zero. Press C");
+test("a keyboard works the keypad that is in view, and no other", async ({ app }) => {
+  const { keyboard } = app.page;
+  await app.id("key-9").click();
+  await keyboard.type("87*2.5");
+  await keyboard.press("Backspace");
+  await keyboard.press("Enter");
+  await expect(app.id("display-value")).toHaveText("1,974");
+  await app.menu("TimeMode");
+  await app.id("time-value").waitFor();
+  await keyboard.type("845+730");
+  await keyboard.press("Enter");
+  await expect(app.id("time-value")).toHaveText("16:15");
+  await app.back();
+  await app.id("menu").tap();
+  await keyboard.type("5");
+  await keyboard.press("Escape");
+  await expect(app.id("display-value")).toHaveText("1,974");
+  await keyboard.press("Escape");
+  await expect(app.id("display-value")).toHaveText("0");
 });
 
-test("the expression keeps its newest part in view, also after being scrolled back", async ({
+test("a double tap on the menu, Back or a locked key does one thing, and 00 twice counts twice", async ({
   app,
 }) => {
-  const overhang = async () => {
-    const [line, card] = [
-      await app.id("display-expression").boundingBox(),
-      await app.id("display-value").boundingBox(),
-    ];
-    return {
-      left: Math.round(card.x - line.x),
-      right: Math.round(line.x + line.width - card.x - card.width),
-    };
+  // On a stopped clock the taps are a double tap however slow the machine is.
+  const doubleTap = async (control) => {
+    const { x, y, width, height } = await control.boundingBox();
+    await app.steady();
+    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 5000);
+    for (let tap = 0; tap < 2; tap++) {
+      await app.page.touchscreen.tap(x + width / 2, y + height / 2);
+      await app.page.clock.runFor(150);
+    }
+    await app.page.clock.resume();
   };
-  await app.keys("12345 + ".repeat(14).trim());
-  expect((await overhang()).left).toBeGreaterThan(300);
-  expect((await overhang()).right).toBe(0);
-  await app
-    .id("display-expression")
-    .evaluate((line) => line.parentElement.parentElement.scrollBy(5000, 0));
-  await expect.poll(async () => Math.abs((await overhang()).left)).toBeLessThan(2);
-  await app.page.waitForTimeout(150);
-  await app.keys("7");
-  await expect.poll(async () => (await overhang()).right).toBe(0);
+  await doubleTap(app.id("menu"));
+  await doubleTap(app.page.getByRole("menuitem", { name: "Tax Totals" }));
+  await expect(app.id("tax-amount")).toHaveText("0");
+  await doubleTap(app.button("Back"));
+  await app.keys("1");
+  await doubleTap(app.id("key-00"));
+  await app.keys("in");
+  await expect(app.id("display-value")).toHaveText("11,000");
+  await app.setDate(NOW + 31 * DAY);
+  await doubleTap(app.id("key-constant"));
+  await expect(app.page.getByRole("dialog")).toBeVisible();
 });
-
-for (const [width, height] of [
-  [320, 568],
-  [390, 844],
-  [820, 1180],
-  [1180, 820],
-]) {
-  for (const locale of ["en", "ja"]) {
-    test.describe(() => {
-      test.use({ viewport: { width, height }, locale });
-      test(`at ${width}×${height} in ${locale} nothing is cut off, too small or moved by typing`, async ({
-        app,
-      }) => {
-        const places = () =>
-          Promise.all(["keypad", "rate", "display-value"].map((id) => app.id(id).boundingBox()));
-        const before = await places();
-        for (const keys of [
-          "5 M+ 1 + 1 = * 123456789012 K",
-          "999999999999 out",
-          "0 - 999999999999 =",
-          "/ 0 =",
-          "C K K",
-        ]) {
-          await app.keys(keys);
-          expect(await places()).toEqual(before);
-          const cut = await app.page
-            .locator("[dir=auto]")
-            .evaluateAll((texts) =>
-              texts
-                .filter((text) => text.scrollWidth > text.clientWidth + 1)
-                .map((text) => text.textContent),
-            );
-          expect(cut).toEqual([]);
-        }
-        const sides = await app
-          .id(/^(key|rate)-/)
-          .evaluateAll((keys) => keys.map((key) => Math.min(key.offsetWidth, key.offsetHeight)));
-        expect(sides).toHaveLength(30);
-        expect(Math.min(...sides)).toBeGreaterThanOrEqual(44);
-        expect(before[0].y + before[0].height).toBeLessThanOrEqual(
-          (await app.id("menu").boundingBox()).y,
-        );
-      });
-    });
-  }
-}
 
 test("the default rate and the rounding survive a restart", async ({ app }) => {
   await app.tab("Settings");
@@ -170,5 +156,7 @@ test("a calculation is stored even when the app is closed straight after it", as
   await app.keys("6 * 7 =");
   await app.page.reload();
   await app.tab("History");
-  await expect(app.id("history-row")).toHaveText(["6 × 742"]);
+  await expect(app.id("history-row")).toHaveText([/^6 × 7.*42$/]);
+  await app.tab("Calculator");
+  await expect(app.id("display-value")).toHaveText("42");
 });

@@ -29,7 +29,8 @@ test("later fingers count when they are all sent to the first finger's view, as 
     await app.send("display-value", "touchStart", touch);
     if (n > 0) await app.send("display-value", "touchEnd", touches[n - 1]);
   }
-  expect(app.text("display-expression")).toBe("100 + 25 Tax-In 8%");
+  await app.send("display-value", "touchEnd", touches.at(-1));
+  expect(app.text("display-expression")).toBe("100 + 25 → Tax-In 8%");
 });
 
 test("two fingers reported to both their views, as on iOS, count once each", async () => {
@@ -56,6 +57,7 @@ test("VoiceOver, TalkBack and a keyboard press a key, and a touch's own click do
   await app.fire(key("Double zero"), "click", { nativeEvent: {} });
   await app.fire(key("9"), "click", { nativeEvent: { pointerType: "touch" } });
   await app.fire(key("Tax-In"), "accessibilityTap");
+  await app.settle();
   const spoken = app.native.AccessibilityInfo.announceForAccessibilityWithOptions;
   expect(spoken.mock.calls.map(([text]) => text)).toEqual(["Tax-In 10% 770"]);
 });
@@ -80,11 +82,58 @@ test("a press redraws no key, and does not wait for storage", async () => {
   expect(props().filter((after, n) => after !== before[n])).toEqual([]);
 });
 
-test("a long press copies the number", async () => {
+test("a back swipe from the edge presses nothing on Android, with or without a cancel", async () => {
+  const app = await launch();
+  await app.keys("12 +");
+  const atEdge = () => ({ ...app.touchOn("key-ac"), pageX: 385 });
+  const [cancelled, unreported, swiped] = [atEdge(), atEdge(), atEdge()];
+  await app.send("key-ac", "touchStart", cancelled);
+  await app.send("key-ac", "touchCancel", cancelled);
+  await app.send("key-ac", "touchStart", swiped);
+  await app.send("key-ac", "touchEnd", { ...swiped, pageX: 300 });
+  await app.send("key-ac", "touchStart", unreported);
+  await app.keys("5 =");
+  expect(app.text("display-value")).toBe({ android: "17", ios: "5" }[app.native.Platform.OS]);
+});
+
+test("the number's menu copies, and pastes an amount or says why not", async () => {
   const app = await launch();
   await app.keys("1234.5");
-  await app.fire(app.id("display-value"), "longPress");
-  expect(jest.requireMock("expo-clipboard").setStringAsync).toHaveBeenCalledWith("1234.5");
+  const clipboard = jest.requireMock("expo-clipboard");
+  const choose = async (action) => {
+    await app.fire(app.id("display-value"), "longPress");
+    await app.tap(action);
+  };
+  clipboard.getStringAsync.mockResolvedValueOnce("1,98").mockResolvedValueOnce("¥128,000\n");
+  await choose("Paste");
+  expect(app.text("toast")).toContain("A comma is out of place");
+  await choose("Round to the yen");
+  expect(app.text("display-value")).toBe("1,235");
+  await choose("Paste");
+  await choose("Change sign");
+  expect(app.text("display-value")).toBe("−128,000");
+  expect(clipboard.setStringAsync).not.toHaveBeenCalled();
+  await choose("Copy");
+  expect(clipboard.setStringAsync).toHaveBeenCalledWith("-128000");
+});
+
+test("MR reads MC until another key, or leaving the screen or the app", async () => {
+  const app = await launch();
+  const faces = [];
+  const leaveApp = () =>
+    app.native.AppState.addEventListener.mock.calls.forEach(([, tell]) => tell("background"));
+  await app.keys("5 M+");
+  for (const next of [
+    () => app.keys("1"),
+    () => app.tab("History").then(() => app.tab("Calculator")),
+    () => app.act(leaveApp),
+  ]) {
+    await app.keys("MR");
+    faces.push(app.text("key-mr"));
+    await next();
+    faces.push(app.text("key-mr"));
+  }
+  expect(faces.join(" ")).toBe("MC MR MC MR MC MR");
 });
 
 test("at 320 wide and the largest font, the longest number and every label are whole", async () => {
@@ -100,7 +149,7 @@ test("at 320 wide and the largest font, the longest number and every label are w
     expect(app.style(node).fontSize * ems * 1.1).toBeLessThan(room);
     expect(app.style(node).fontSize).toBeGreaterThanOrEqual(12);
   }
-  const smallest = parseFloat(app.style(app.id("key-gt")).height) / 100;
+  const smallest = 1 - parseFloat(app.style(app.id("key-gt")).bottom) / 100;
   expect(app.style(app.id("keypad")).minHeight * smallest).toBeGreaterThanOrEqual(44);
 });
 

@@ -43,6 +43,19 @@ function driver(page, t) {
         await page.touchscreen.tap(x, y);
       }
     },
+    /** Types over a line of the formula list, counted from 1. */
+    async retype(position, script) {
+      await app
+        .id("formula-line")
+        .nth(position - 1)
+        .tap();
+      await app.keys(script);
+    },
+    async safeAreas(top, bottom) {
+      const cdp = await page.context().newCDPSession(page);
+      await cdp.send("Emulation.setSafeAreaInsetsOverride", { insets: { top, bottom } });
+      await app.restart();
+    },
     async fill(texts) {
       for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
     },

@@ -33,6 +33,7 @@ function textOf(node) {
 
 function driver({ act, fireEvent, screen }, native) {
   let touches = 0;
+  const down = new Map();
   const style = (node) => native.StyleSheet.flatten(node.props.style);
   const settle = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
   const app = {
@@ -40,8 +41,9 @@ function driver({ act, fireEvent, screen }, native) {
     native,
     style,
     settle,
+    act: (work) => act(async () => work()),
     id: (testId) => screen.getByTestId(testId),
-    text: (testId) => textOf(app.id(testId)),
+    text: (testId) => textOf(app.id(testId)).replaceAll("\u00a0", " "),
     shows: (text) => screen.queryAllByText(text).length > 0,
     async fire(node, event, ...details) {
       await act(async () => fireEvent(node, event, ...details));
@@ -65,21 +67,28 @@ function driver({ act, fireEvent, screen }, native) {
       const onRate = testId.startsWith("rate-");
       const frame = FRAMES[onRate ? "rate" : "keypad"];
       const place = onRate
-        ? { left: testId === "rate-8" ? 0 : 50, top: 0, width: 50, height: 100 }
+        ? { left: 0, top: 0, right: 0, bottom: 0, [testId === "rate-8" ? "right" : "left"]: 50 }
         : style(app.id(testId));
-      const middle = (from, size) => (parseFloat(from) + parseFloat(size) / 2) / 100;
-      const pageX = frame.x + frame.width * middle(place.left, place.width);
-      const pageY = frame.y + frame.height * middle(place.top, place.height);
+      const middle = (before, after) => (100 + parseFloat(before) - parseFloat(after)) / 200;
+      const pageX = frame.x + frame.width * middle(place.left, place.right);
+      const pageY = frame.y + frame.height * middle(place.top, place.bottom);
       return { identifier, pageX, pageY, timestamp: ++touches };
     },
-    send: (testId, type, ...changedTouches) =>
-      app.fire(app.id(testId), type, { nativeEvent: { changedTouches } }),
+    /** Reports fingers to a view or its test id, along with all that are down. */
+    send(view, type, ...changedTouches) {
+      for (const touch of changedTouches) {
+        if (type === "touchEnd" || type === "touchCancel") down.delete(touch.identifier);
+        else down.set(touch.identifier, touch);
+      }
+      const nativeEvent = { changedTouches, touches: [...down.values()] };
+      return app.fire(typeof view === "string" ? app.id(view) : view, type, { nativeEvent });
+    },
     async keys(script) {
       for (const testId of testIdsOf(script)) {
         const touch = app.touchOn(testId);
         const key = app.id(testId);
         for (const type of ["touchStart", "touchEnd"]) {
-          await app.fire(key, type, { nativeEvent: { changedTouches: [touch] } });
+          await app.send(key, type, touch);
         }
       }
       await settle();

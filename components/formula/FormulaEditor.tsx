@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect } from "react";
+import { Text, View } from "react-native";
+
+import { announce } from "@/components/base/announce";
+import { FitText } from "@/components/base/FitText";
+import { TextAction } from "@/components/base/TextAction";
+import { toast } from "@/components/base/Toast";
+import { TouchSurface } from "@/components/keypad/TouchSurface";
+import { useText } from "@/locales/TextProvider";
+import { canRemoveLine, insertLine, removeLine, selectLine } from "@/rules/calculator/draft";
+import { isFault } from "@/rules/calculator/evaluate";
+import { plain } from "@/rules/number/decimal";
+import { useWindowSize } from "@/theme/sizing";
+
+import { LineKeypad } from "./LineKeypad";
+import { LineList } from "./LineList";
+import type { FormulaDraft } from "./useFormulaDraft";
+
+function LineActions({ formula }: { formula: FormulaDraft }): ReactElement {
+  const t = useText();
+  const { draft, change } = formula;
+  const insert = (): void => {
+    const longer = insertLine(draft);
+    if (longer) change(() => longer);
+    else toast({ text: t.formula.full, danger: true });
+  };
+  const remove = (): void => {
+    const shorter = removeLine(draft);
+    change(() => shorter);
+    // Once anything else has been corrected, going back would lose that.
+    const undo = (): void =>
+      change((now) => (now.lines === shorter.lines ? selectLine(draft, null) : now));
+    toast({ text: t.formula.removed, undo });
+  };
+  return (
+    <>
+      <TextAction label={t.formula.insert} onPress={insert} />
+      {canRemoveLine(draft) && <TextAction label={t.formula.remove} onPress={remove} />}
+    </>
+  );
+}
+
+interface Props {
+  formula: FormulaDraft;
+  /** The result that a row was stored with, shown until it is corrected. */
+  storedResult?: string;
+  /** What the result is called, such as its closing key. */
+  label: string;
+}
+
+/** A formula as a list to check and correct, over its result and, for a selected line, a keypad. */
+export function FormulaEditor({ formula, storedResult, label }: Props): ReactElement {
+  const t = useText();
+  const { width } = useWindowSize();
+  const { draft, change, notation, outcome, isCorrected } = formula;
+  const isEditing = draft.selected !== null;
+  const worked = isFault(outcome) ? "E" : notation.show(plain(outcome.value));
+  const result = isCorrected ? worked : (storedResult ?? worked);
+  const fault = isFault(outcome) ? t.calculator.faults[outcome] : null;
+  const trouble = draft.problem ? t.problems[draft.problem] : fault;
+  const spoken = isCorrected ? (trouble ?? result) : null;
+  useEffect(() => {
+    if (spoken) announce(spoken);
+  }, [spoken]);
+  return (
+    <TouchSurface>
+      <View className="flex-1">
+        <LineList formula={formula} />
+        {trouble ? (
+          <Text
+            maxFontSizeMultiplier={1.3}
+            className="absolute right-0 top-0 bg-danger-soft px-3 pb-1 text-xs font-semibold text-danger"
+          >
+            {trouble}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-h-12 flex-row items-center border-t border-line bg-card pl-1 pr-3">
+        {isEditing ? (
+          <LineActions formula={formula} />
+        ) : (
+          <Text maxFontSizeMultiplier={1.3} className="px-2 text-sm font-semibold text-muted">
+            {label}
+          </Text>
+        )}
+        <FitText
+          testID="formula-result"
+          width={width - 160}
+          size={28}
+          className="flex-1 text-right font-bold text-ink"
+        >
+          {result}
+        </FitText>
+      </View>
+      {isEditing && <LineKeypad change={change} notation={notation} />}
+    </TouchSurface>
+  );
+}
