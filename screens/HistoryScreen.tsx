@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigationState } from "@react-navigation/native";
+import { useIsFocused, useNavigationState } from "@react-navigation/native";
 import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { type FlatList, View } from "react-native";
 
@@ -32,15 +32,16 @@ export function HistoryScreen(): ReactElement {
   useEffect(() => {
     isRowOpen.current = false;
   }, [tabIndex]);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isRowOpen.current) {
-        toTop();
-        void showNewestHistory();
-      }
-      isRowOpen.current = false;
-    }, [toTop]),
-  );
+  // Focus events would miss the return after Use result, which changes tab under a closing screen.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    if (!isRowOpen.current) {
+      toTop();
+      void showNewestHistory();
+    }
+    isRowOpen.current = false;
+  }, [isFocused, toTop]);
   const openRow = (item: HistoryItem): void => {
     isRowOpen.current = true;
     navigator.navigate("HistoryDetail", { item });
