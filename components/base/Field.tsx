@@ -50,7 +50,7 @@ export function Field({
   const tone = error ? "text-danger" : focused ? "text-accent" : "text-muted";
   return (
     <View className={`border-l-4 pl-3 pt-1.5 ${focused ? "border-accent" : "border-card"}`}>
-      <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5 pr-1">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-1.5 pr-1">
         <Text aria-hidden className={`text-[13px] font-medium ${tone}`}>
           {label}
         </Text>
@@ -70,7 +70,8 @@ export function Field({
           selectionHandleColor={palette.accent}
           selectTextOnFocus={selectTextOnFocus && !IS_ANDROID}
           style={TABULAR}
-          className={`min-h-11 min-w-0 flex-1 px-0 py-2 text-[18px] web:outline-none ${badge ? "font-bold text-accent" : "text-ink"}`}
+          // The web export turns Tailwind's placeholder reset into a pale grey for the empty field itself.
+          className={`min-h-11 min-w-0 flex-1 px-0 py-2 text-[18px] web:outline-none web:placeholder-shown:text-muted ${badge ? "font-bold text-accent" : "text-ink"}`}
           onFocus={(event) => {
             setFocused(true);
             if (selectTextOnFocus && IS_ANDROID)
