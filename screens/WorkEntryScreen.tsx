@@ -10,14 +10,16 @@ import { toast } from "@/components/base/Toast";
 import { useAnnounceOnPause } from "@/components/base/typingPause";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { DateField } from "@/components/dates/DateField";
+import { dayText } from "@/components/dates/dateText";
 import { bindField } from "@/components/form/bindField";
 import { DeleteAction } from "@/components/form/DeleteAction";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
 import { ShiftFields } from "@/components/time/ShiftFields";
-import { entryInFull, entryText, savedMessage } from "@/components/work/entryText";
+import { entryLines, entryText, savedMessage } from "@/components/work/entryText";
 import { type SavedShift, useEntryForm } from "@/components/work/useEntryForm";
 import { useText } from "@/locales/TextProvider";
+import { readDate } from "@/rules/input/date";
 import { useLocked } from "@/state/access";
 import { deleteEntry } from "@/state/entries";
 
@@ -36,7 +38,9 @@ export function WorkEntryScreen({ route, navigation }: ScreenProps<"WorkEntry">)
 
   const words = t.entries[correcting ? "correcting" : "adding"];
   const replaced = correcting && t.entries.replaces(entryText(correcting, t));
-  useAnnounceOnPause(locked ? null : (replaced ?? words.title));
+  const date = readDate(form.texts.date);
+  const added = date.ok ? `${words.title} ${dayText(date.value, t)}` : null;
+  useAnnounceOnPause(locked ? null : (replaced ?? added));
 
   const saveAndLeave = async (): Promise<void> => {
     const saved = await editor.save();
@@ -57,7 +61,7 @@ export function WorkEntryScreen({ route, navigation }: ScreenProps<"WorkEntry">)
         <DeleteAction
           feature="change-work"
           title={t.entries.deleteTitle}
-          describe={() => entryInFull(correcting, t)}
+          describe={() => entryLines(correcting, t).join("\n")}
           onDelete={() => {
             leave();
             return deleteEntry(person, correcting);

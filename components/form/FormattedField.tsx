@@ -4,9 +4,9 @@ import { TYPING_PAUSE_MS } from "@/components/base/typingPause";
 
 import { ReadField, type ReadFieldProps } from "./ReadField";
 
-interface Props extends ReadFieldProps {
+export interface FormattedFieldProps extends ReadFieldProps {
   /** The text in its usual form, where it can be read. */
-  formatted: string | undefined;
+  formatted?: string;
 }
 
 /**
@@ -21,7 +21,7 @@ export function FormattedField({
   onChangeText,
   onBlur,
   ...field
-}: Props): ReactElement {
+}: FormattedFieldProps): ReactElement {
   const [phase, setPhase] = useState<"typing" | "paused" | "left">("left");
   useEffect(() => {
     if (phase !== "typing") return undefined;

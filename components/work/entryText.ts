@@ -18,16 +18,13 @@ export function entryText(shift: DatedShift, t: Catalogue): string {
   return `${dayText(shift.date, t)} ${timesText(shift, t)}`;
 }
 
-function timesAndBreak(shift: Shift, t: Catalogue): string {
-  return `${timesText(shift, t)} · ${t.entries.breakOf(shift.breakMin)}`;
-}
-
-/** All that a slip could hide in: the break, and the year when it is not this one. */
-export function entryInFull(shift: DatedShift, t: Catalogue): string {
-  return `${nearDayText(shift.date, today(), t)} ${timesAndBreak(shift, t)}`;
+/** The day and the times, with all that a slip could hide in: the break, and another year. */
+export function entryLines(shift: DatedShift, t: Catalogue): [day: string, times: string] {
+  const times = `${timesText(shift, t)} · ${t.entries.breakOf(shift.breakMin)}`;
+  return [nearDayText(shift.date, today(), t), times];
 }
 
 export function savedMessage(shift: DatedShift, t: Catalogue): Message {
-  const text = t.common.savedNamed(nearDayText(shift.date, today(), t));
-  return { text, cause: timesAndBreak(shift, t) };
+  const [day, times] = entryLines(shift, t);
+  return { text: t.common.savedNamed(day), cause: times };
 }

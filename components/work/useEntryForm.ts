@@ -21,7 +21,7 @@ import type { Person } from "@/rules/work/person";
 import { allow } from "@/state/access";
 import { checkShift, firstEntryOn, storeEntry } from "@/state/entries";
 
-import { entryInFull } from "./entryText";
+import { entryLines } from "./entryText";
 
 export interface SavedShift {
   shift: DatedShift;
@@ -61,7 +61,7 @@ export function useEntryForm(person: Person, start: WorkEntry | string): EntryEd
       return null;
     }
     for (const doubt of doubts) {
-      const question = { title: t.entries.doubts[doubt], lines: [entryInFull(shift, t)] };
+      const question = { title: t.entries.doubts[doubt], lines: entryLines(shift, t) };
       if (!(await confirm({ ...question, action: t.common.save, look: "primary" }))) return null;
     }
     return { shift, isStored: await storeEntry(person, shift, correcting) };

@@ -10,7 +10,7 @@ export const history: typeof english = {
     noStarsHint: "履歴を開いて保存すると付きます。",
     unstarred: "スターを外しました",
     clearTitle: "履歴をクリアしますか？",
-    clearLines: ["スター付きの履歴は残ります。", "それ以外は削除され、元に戻せません。"],
+    clearLines: ["スター付きの履歴は残ります。", "ほかは削除され、元に戻せません。"],
     clearAction: "クリア",
     cleared: "履歴をクリアしました",
     detail: "履歴の詳細",
@@ -22,6 +22,6 @@ export const history: typeof english = {
     useResult: "電卓へ送る",
     unstar: "スターを外す",
     deleteTitle: "この履歴を削除しますか？",
-    readOnly: "無料期間が終了したため、履歴は閲覧のみです。",
+    readOnly: "無料期間が終了しました。\n履歴は閲覧のみできます。",
   },
 };

@@ -67,8 +67,8 @@ export function readShift(texts: Record<ShiftField, string>): FormReading<Shift,
   return { value: { ...value, outMin: value.outMin % MINUTES_A_DAY }, problems };
 }
 
-/** Whether the typed clock-out was read as the next day's, whatever the break. */
-export function endsNextDay(texts: Record<ShiftField, string>): boolean {
+/** The typed clock-out where it was read as the next day's, whatever the break. */
+export function nextDayClockOut(texts: Record<ShiftField, string>): number | null {
   const { value } = readShift({ ...texts, breakMin: "" });
-  return value !== null && crossesMidnight(value);
+  return value && crossesMidnight(value) ? value.outMin : null;
 }

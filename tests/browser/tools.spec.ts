@@ -56,6 +56,7 @@ test("Shift shows how it read a clock-out and a break, refuses bare hours, and c
   await app.radio("Shift").tap();
   await app.fill({ "Clock-in": "1700", "Clock-out": "2600", Break: "100", "Regular hours": "40" });
   await expect(app.text("+1 day")).toBeVisible();
+  await expect(app.field("Clock-out")).toHaveValue("2:00");
   await expect(app.text(/^1 h 40 min$/)).toBeVisible();
   await expect(app.text("Hours or minutes?")).toBeVisible();
   await expect(app.id(/^shift-/)).toHaveText(["7:20 (7.33 h)", "–"]);

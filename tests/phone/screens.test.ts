@@ -96,6 +96,15 @@ test.each([
   expect(speak.mock.calls.map(([text]) => text)).toEqual([said]);
 });
 
+test("buttons take smaller type only on the narrowest phones, where three must share a row", async () => {
+  const sizeAt = async (width) => {
+    const app = await launch({ window: { width } });
+    await app.tab("WorkRecords");
+    return app.style(app.screen.getByText("Add")).fontSize;
+  };
+  expect([await sizeAt(320), await sizeAt(360)]).toEqual([14, 15]);
+});
+
 test("History opens with one screenful of its rows", async () => {
   const history = range(100).map((n) => historyItem(n));
   const app = await launch({ store: await storeWith({ history }), window: { height: 568 } });

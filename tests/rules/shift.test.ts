@@ -1,5 +1,5 @@
 import { formatClock } from "@/rules/time/clock";
-import { endsNextDay, overtimeBeyond, readShift, workedMinutes } from "@/rules/time/shift";
+import { nextDayClockOut, overtimeBeyond, readShift, workedMinutes } from "@/rules/time/shift";
 
 test.each([
   ["the break comes off the hours worked", "900", "1930", "60", "9:30 1:30"],
@@ -22,6 +22,7 @@ test.each([
 });
 
 test("a clock-out is marked as the next day's however it is typed, and whatever the break", () => {
-  const marked = (outMin) => endsNextDay({ inMin: "1700", outMin, breakMin: "9999" });
-  expect(["130", "2530", "2400", "2359", "26", ""].filter(marked)).toEqual(["130", "2530", "2400"]);
+  const read = (outMin) => nextDayClockOut({ inMin: "1700", outMin, breakMin: "9999" });
+  expect(["130", "2530", "2400"].map(read)).toEqual([90, 90, 0]);
+  expect(["2359", "26", ""].map(read)).toEqual([null, null, null]);
 });
