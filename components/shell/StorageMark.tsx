@@ -13,9 +13,12 @@ export function StorageMark({ width }: { width: number }): ReactElement | null {
   const guessed = useSettingsGuessed((state) => state);
   const lacksLines = useStorageHealth((health) => health.unreadable.includes("taxLines"));
   const unsaved = useStorageHealth((health) => health.unsaved);
-  const text =
-    (guessed && storage.settingsMark) ||
-    (showsLines && lacksLines && storage.linesMark) ||
-    (unsaved && storage.unsavedMark);
-  return text ? <Chip danger text={text} width={width} /> : null;
+  const mark = (text: string, spoken: string): ReactElement => (
+    <Chip danger text={text} spoken={spoken} width={width} />
+  );
+  if (guessed) return mark(storage.settingsMark, storage.unreadable(storage.collections.settings));
+  if (showsLines && lacksLines) {
+    return mark(storage.linesMark, storage.unreadable(storage.collections.taxLines));
+  }
+  return unsaved ? mark(storage.unsavedMark, storage.unsaved) : null;
 }

@@ -16,12 +16,11 @@ import { useStorageHealth } from "@/state/storageHealth";
 import { collectionNames } from "./collectionNames";
 
 function healthMessage({ unsaved, unreadable }: StorageHealth, t: Catalogue): Message | null {
-  if (unsaved) return { text: t.storage.unsaved, danger: true };
+  if (unsaved) return { text: t.storage.unsaved, cause: t.storage.freeStorage, danger: true };
   if (unreadable.length === 0) return null;
-  const text = t.storage.unreadable(collectionNames(unreadable, t));
   return {
-    text,
-    cause: unreadable.includes("settings") ? t.storage.settingsLost : undefined,
+    text: t.storage.unreadable(collectionNames(unreadable, t)),
+    cause: unreadable.includes("settings") ? t.storage.settingsLost : t.storage.leftAlone,
     danger: true,
   };
 }
@@ -39,10 +38,12 @@ function takeOverFromToast(): () => void {
   return () => void teller.notices--;
 }
 
-function toastUnlessNoticed(message: Message | null): void {
+/** A toast lies over the display, so it gives the advice only where a figure may be wrong. */
+function toastUnlessNoticed(health: StorageHealth, t: Catalogue): void {
+  const message = healthMessage(health, t);
   if (!message || teller.notices > 0) return;
   teller.hasToasted = true;
-  toast(message);
+  toast(message.cause === t.storage.settingsLost ? message : { ...message, cause: undefined });
 }
 
 function Report({ message, health }: { message: Message; health: StorageHealth }): ReactElement {
@@ -78,5 +79,5 @@ export function StorageNotice(): ReactElement | null {
 export function useStorageToast(): void {
   const t = useText();
   const health = useStorageHealth((state) => state);
-  useEffect(() => toastUnlessNoticed(healthMessage(health, t)), [health, t]);
+  useEffect(() => toastUnlessNoticed(health, t), [health, t]);
 }

@@ -8,14 +8,15 @@ export const storage = {
       history: "history",
       entries: "work entries",
     },
-    unreadable: (parts: string): string =>
-      `Some stored data could not be read: ${parts}. It is left untouched, and new records are saved separately.`,
+    unreadable: (parts: string): string => `Some stored data could not be read: ${parts}.`,
+    leftAlone: "It is left untouched, and new records are saved separately.",
     settingsLost: "Check the rounding in Settings and, if you have purchased, tap Restore.",
-    unsaved:
-      "Could not save to this device. Your changes are kept while the app is open. Free some storage, or export a backup.",
+    unsaved: "Could not save to this device.",
+    freeStorage:
+      "Your changes are kept only while the app is open. Free some storage, or export a backup.",
     unsavedMark: "Not saved",
-    settingsMark: "Check settings",
-    linesMark: "Lines missing",
+    settingsMark: "Settings?",
+    linesMark: "Incomplete",
     retry: "Try again",
   },
 };

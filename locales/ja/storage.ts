@@ -10,11 +10,12 @@ export const storage: typeof english = {
       history: "履歴",
       entries: "勤務記録",
     },
-    unreadable: (parts) =>
-      `保存データの一部（${parts}）を読み込めません。元のデータは残したまま、新しい記録を保存します。`,
-    settingsLost: "設定で端数処理を確認し、購入済みの場合は「購入を復元」を押してください。",
-    unsaved:
-      "端末に保存できませんでした。アプリを終了すると変更が失われます。空き容量を増やすか、バックアップを書き出してください。",
+    unreadable: (parts) => `${parts}の一部を読み込めません`,
+    leftAlone: "元のデータは残したまま、新しい記録を別に保存します。",
+    settingsLost: "端数処理を確認し、購入済みなら「購入を復元」を押してください。",
+    unsaved: "端末に保存できませんでした",
+    freeStorage:
+      "アプリを終了すると変更が失われます。空き容量を増やすか、バックアップを書き出してください。",
     unsavedMark: "未保存",
     settingsMark: "設定を確認",
     linesMark: "明細が不足",

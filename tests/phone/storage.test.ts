@@ -33,11 +33,11 @@ test("unreadable settings point to Restore and stay as they are", async () => {
   store.values.set(key, "{");
   const app = await launch({ store });
   expect(app.text("toast")).toContain("tap Restore");
-  expect(app.shows("Check settings")).toBe(true);
+  expect(app.shows("Settings?")).toBe(true);
   await app.tab("Settings");
   await app.tap("Down", "radio");
   await app.tab("Calculator");
-  expect(app.shows("Check settings")).toBe(false);
+  expect(app.shows("Settings?")).toBe(false);
   expect(store.values.get(key)).toBe("{");
   expect(store.values.get(store.keyOf("settings"))).toContain('"rounding":"down"');
 });
@@ -52,17 +52,17 @@ describe.each(["get", "keys"])("with 8% and rounding down stored, and %s failing
   test("one failure is tried again before the first key", async () => {
     const app = await launch({ store: await failingStore(1) });
     await app.keys("198 in");
-    expect([app.text("display-value"), app.shows("Check settings")]).toEqual(["213", false]);
+    expect([app.text("display-value"), app.shows("Settings?")]).toEqual(["213", false]);
   });
 
   test("the keypad is marked for as long as it lasts, and then rounds as stored", async () => {
     const app = await launch({ store: await failingStore(Infinity) });
     await app.settle(30_000);
-    expect(app.shows("Check settings")).toBe(true);
+    expect(app.shows("Settings?")).toBe(true);
     app.store.fails = () => false;
     await app.settle(3000);
     await app.keys("198 in");
-    expect([app.text("display-value"), app.shows("Check settings")]).toEqual(["213", false]);
+    expect([app.text("display-value"), app.shows("Settings?")]).toEqual(["213", false]);
   });
 });
 
