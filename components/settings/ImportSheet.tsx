@@ -26,7 +26,7 @@ export function ImportSheet({ preview }: { preview: ImportPreview }): ReactEleme
     void importPreviewed(preview, mode);
   };
   // What an incomplete file would remove is likely to be the only copy.
-  const asksAgain = words.lacks !== null && words.loses && !confirming;
+  const asksAgain = words.lacks !== null && words.losses.length > 0 && !confirming;
   return (
     <Sheet title={confirming ? t.backup.confirmTitle : t.backup.chooseTitle}>
       <View className="gap-1 rounded-xl bg-page p-3">
@@ -34,9 +34,17 @@ export function ImportSheet({ preview }: { preview: ImportPreview }): ReactEleme
         <Line>{words.contents}</Line>
       </View>
       {words.lacks !== null && <Notice danger text={words.lacks} />}
-      {!confirming && <Line>{words.merge}</Line>}
+      {!confirming && <Line>{t.backup.mergeHint}</Line>}
       {!confirming && <Button label={t.backup.modes.merge} onPress={() => choose("merge")} />}
-      <Line>{words.replace}</Line>
+      <View className="gap-1">
+        {!confirming && <Line>{t.backup.replaceHint}</Line>}
+        {words.losses.length === 0 && <Line>{t.backup.removesNothing}</Line>}
+        {words.losses.map((loss) => (
+          <Text key={loss} className="px-1 text-sm font-semibold text-danger">
+            {loss}
+          </Text>
+        ))}
+      </View>
       <Button
         look="danger"
         label={confirming ? t.backup.replaceAnyway : t.backup.modes.replace}

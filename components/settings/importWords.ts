@@ -11,10 +11,8 @@ interface ImportWords {
   date: string;
   contents: string;
   lacks: string | null;
-  merge: string;
-  replace: string;
-  /** Whether Replace may take anything from the device. */
-  loses: boolean;
+  /** What Replace may take from the device, a line for each kind of loss. */
+  losses: string[];
 }
 
 /** Such as `2 people, 40 work entries`, and empty when there is nothing to count. */
@@ -29,11 +27,6 @@ function countsText(countOf: (list: RecordList) => number, t: Catalogue): string
 export function importWords({ file, losses, uncounted }: ImportPreview, t: Catalogue): ImportWords {
   const at = new Date(file.exportedAt);
   const removed = countsText((list) => losses.removed[list], t);
-  const effects = [
-    ...(removed ? [t.backup.removes(removed)] : []),
-    ...(losses.reverted > 0 ? [t.backup.reverts(formatNumber(losses.reverted))] : []),
-    ...(uncounted ? [t.backup.uncounted] : []),
-  ];
   return {
     date: t.backup.exportedAt(
       fullDayText(localDate(file.exportedAt), t),
@@ -41,11 +34,10 @@ export function importWords({ file, losses, uncounted }: ImportPreview, t: Catal
     ),
     contents: countsText((list) => file.data[list].length, t) || t.backup.empty,
     lacks: file.lacks.length > 0 ? t.backup.lacks(collectionNames(file.lacks, t)) : null,
-    merge: t.backup.mergeHint,
-    replace: [
-      t.backup.replaceHint,
-      ...(effects.length > 0 ? effects : [t.backup.removesNothing]),
-    ].join("\n"),
-    loses: effects.length > 0,
+    losses: [
+      ...(removed ? [t.backup.removes(removed)] : []),
+      ...(losses.reverted > 0 ? [t.backup.reverts(formatNumber(losses.reverted))] : []),
+      ...(uncounted ? [t.backup.uncounted] : []),
+    ],
   };
 }

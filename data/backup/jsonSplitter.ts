@@ -3,7 +3,7 @@ import { Refusal } from "./format";
 /** A backup nests five deep. */
 const MAX_DEPTH = 32;
 
-/** Characters in one row, and in all that lies outside the lists. The longest row has under half. */
+/** Characters in one row, and in all that lies outside the lists. A valid row fits, indented. */
 const MAX_LENGTH = 3_000_000;
 
 /** The depth inside a list of the root object. */

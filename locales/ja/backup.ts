@@ -26,7 +26,7 @@ export const backup: typeof english = {
     },
     empty: "記録はありません",
     mergeHint: "統合：この端末に記録を追加します。設定と入力中の明細はそのまま残ります。",
-    replaceHint: "置き換え：この端末の記録と設定を、ファイルの内容に入れ替えます。",
+    replaceHint: "置き換え：記録と設定を入れ替えます。",
     removes: (records) => `削除される記録：${records}`,
     reverts: (count) => `修正前に戻る記録：${count}件`,
     uncounted: "この端末で読み込めなかったデータも、置き換えの対象です。",
@@ -39,7 +39,7 @@ export const backup: typeof english = {
       `同じ氏名のスタッフが複数います（${names}）。勤務記録は別々に集計されます。`,
     exported: "ファイルを保存または送信するまで、バックアップは残りません。",
     exportedHint: "この端末以外の場所に届いたことを確認してください。",
-    lacks: (parts) => `読み込めなかったデータ（${parts}）は、このバックアップに入っていません。`,
+    lacks: (parts) => `このバックアップは、データの一部（${parts}）が欠けています。`,
     exportTooLarge: (megabytes) =>
       `このファイルは、読み込める上限の${megabytes}MBを超えています。古い履歴を削除して、もう一度書き出してください。`,
     importFailed:
