@@ -1,115 +1,132 @@
 import type { ReactElement } from "react";
-import { Text, useWindowDimensions, View } from "react-native";
+import { Text, View } from "react-native";
 
+import { FitText } from "@/components/base/FitText";
+import { Icon } from "@/components/base/Icon";
 import { useText } from "@/locales/TextProvider";
 import { formatNumber } from "@/rules/number/format";
-import type { TaxSplit } from "@/rules/tax/tax";
-import type { TaxTotals } from "@/rules/tax/totals";
-import { fitFontSize, TABULAR, useWindowSize } from "@/theme/sizing";
+import type { ReceiptTotals, Total, Totals } from "@/rules/tax/totals";
+import { TABULAR, useWindowSize } from "@/theme/sizing";
 
-const COLUMNS = ["preTax", "tax", "inclusive"] as const;
-const LABEL_WIDTH = 48;
-const SMALLEST_FONT = 12;
+import { useGutter, useIsShort } from "./layout";
+import { fitTable, type TableFit } from "./tableFit";
+
+const LABEL_WIDTH = 62;
+
+/** The table's border and a row's padding, on both sides. */
+const FRAME_WIDTH = 18;
 
 interface RowProps {
   id: string;
   label: string;
-  split: TaxSplit;
-  /** The figures' font size, or null to list them one under another. */
-  fontSize: number | null;
-  isTotal?: boolean;
+  total: Total;
+  fit: TableFit;
+  isMain?: boolean;
 }
 
-function TotalsRow({ id, label, split, fontSize, isTotal }: RowProps): ReactElement {
-  const t = useText();
-  const ink = isTotal ? "font-bold text-on-accent" : "text-ink";
+function TotalsRow({ id, label, total, fit, isMain }: RowProps): ReactElement {
+  const isShort = useIsShort();
+  const { fontSize, columns } = fit;
+  const ink = isMain ? "font-bold text-on-accent" : "text-ink";
   return (
     <View
-      accessible
-      className={`px-3 py-1 ${fontSize ? "flex-row items-center" : ""} ${isTotal ? "bg-accent" : ""}`}
+      className={`flex-row items-center px-2 ${isShort ? "" : "py-[3px]"} ${isMain ? "min-h-[26px] bg-accent" : ""}`}
     >
       <Text
-        style={fontSize ? { width: LABEL_WIDTH } : null}
-        maxFontSizeMultiplier={fontSize ? 1.1 : 0}
-        className={`text-[13px] font-semibold leading-[15px] ${ink}`}
+        allowFontScaling={false}
+        style={{ width: LABEL_WIDTH }}
+        className={`text-[12px] font-semibold leading-[13px] ${ink}`}
       >
         {label}
       </Text>
-      {COLUMNS.map((column) => (
-        <View key={column} className={fontSize ? "flex-1" : "flex-row flex-wrap items-center"}>
-          {!fontSize && <Text className={`text-[13px] ${ink}`}>{t.taxTotals.columns[column]}</Text>}
-          <Text
-            testID={`total-${id}-${column}`}
-            allowFontScaling={!fontSize}
-            style={{ ...TABULAR, fontSize: fontSize ?? 15 }}
-            className={`grow text-right ${ink}`}
-          >
-            {formatNumber(split[column])}
-          </Text>
-        </View>
+      {columns.map(({ part, width }) => (
+        <Text
+          key={part}
+          testID={`total-${id}-${part}`}
+          allowFontScaling={false}
+          style={{
+            ...TABULAR,
+            width,
+            fontSize,
+            lineHeight: Math.max(17, Math.ceil(fontSize * 1.2)),
+          }}
+          className={`text-right ${ink}`}
+        >
+          {formatNumber(total[part])}
+        </Text>
       ))}
     </View>
   );
 }
 
-/** Columns while the figures can be read in them; with huge sums or large text, a list. */
-export function TotalsTable({ totals }: { totals: TaxTotals }): ReactElement {
+/** Each rate's tax as an invoice prints it. */
+function InvoiceTaxes({ invoice }: { invoice: Totals }): ReactElement {
+  const t = useText();
+  const look = `${useIsShort() ? "text-[11px] leading-[14px]" : "text-[13px] leading-5"} text-muted`;
+  return (
+    <View className="flex-row flex-wrap justify-end gap-x-3 px-2 py-0.5">
+      <Text maxFontSizeMultiplier={1.2} className={`grow ${look}`}>
+        {t.taxTotals.invoiceTax}
+      </Text>
+      {invoice.byRate.map(({ rate, tax }) => (
+        <Text key={rate} maxFontSizeMultiplier={1.2} className={look}>
+          {`${rate}% `}
+          <Text testID={`invoice-tax-${rate}`} style={TABULAR} className="font-bold text-ink">
+            {formatNumber(tax)}
+          </Text>
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** A row for each rate, the grand total, and the invoice's figures where they differ. */
+export function TotalsTable({ totals }: { totals: ReceiptTotals }): ReactElement {
   const t = useText();
   const { width, textScale } = useWindowSize();
-  const { fontScale } = useWindowDimensions();
-  const cellWidth = (width - 58 - LABEL_WIDTH) / COLUMNS.length - 2;
-  const figures = [...totals.byRate, totals.grand].flatMap((row) =>
-    COLUMNS.map((column) => formatNumber(row[column])),
+  const gutter = useGutter();
+  const isShort = useIsShort();
+  const { perLine, invoice } = totals;
+  const fit = fitTable(
+    [...perLine.byRate, perLine.grand, ...(invoice ? [invoice.grand] : [])],
+    width - 2 * gutter - FRAME_WIDTH - LABEL_WIDTH,
+    (isShort ? 15 : 18) * textScale,
   );
-  const fitting = Math.min(
-    ...figures.map((figure) => fitFontSize(figure, cellWidth, 17 * textScale)),
-  );
-  const fontSize = fitting >= SMALLEST_FONT * fontScale ? fitting : null;
   return (
-    <View className="overflow-hidden rounded-2xl border border-line bg-card">
-      {fontSize ? (
-        <View className="flex-row px-3 pt-1.5" style={{ paddingLeft: 12 + LABEL_WIDTH }}>
-          {COLUMNS.map((column) => (
-            <Text
-              key={column}
-              maxFontSizeMultiplier={1.3}
-              className="flex-1 text-right text-xs text-muted"
-            >
-              {t.taxTotals.columns[column]}
-            </Text>
-          ))}
+    <View className="overflow-hidden rounded-xl border border-line bg-card">
+      <View className={`flex-row items-center px-2 ${isShort ? "pt-0.5" : "pt-1.5"}`}>
+        <View style={{ width: LABEL_WIDTH }} className="items-start">
+          <Icon name="content-copy" color="accent" size={14} />
         </View>
-      ) : null}
-      {totals.byRate.map((row) => (
+        {fit.columns.map((column) => (
+          <View key={column.part} style={{ width: column.width }}>
+            <FitText width={column.width} size={12} className="text-right text-muted">
+              {t.taxTotals.parts[column.part]}
+            </FitText>
+          </View>
+        ))}
+      </View>
+      {perLine.byRate.map((row) => (
         <TotalsRow
           key={row.rate}
           id={`${row.rate}`}
-          label={`${row.rate}%`}
-          split={row}
-          fontSize={fontSize}
+          label={t.taxTotals.atRate(row.rate)}
+          total={row}
+          fit={fit}
         />
       ))}
-      <TotalsRow
-        isTotal
-        id="grand"
-        label={t.taxTotals.grandTotal}
-        split={totals.grand}
-        fontSize={fontSize}
-      />
-      {totals.byRate.map(
-        ({ rate, invoiceTax }) =>
-          invoiceTax && (
-            <View accessible key={rate} className="flex-row items-center gap-2 px-3 py-1">
-              <Text className="flex-1 text-xs text-muted">{t.taxTotals.invoice(rate)}</Text>
-              <Text
-                testID={`total-${rate}-invoice`}
-                style={TABULAR}
-                className="text-sm font-bold text-ink"
-              >
-                {formatNumber(invoiceTax)}
-              </Text>
-            </View>
-          ),
+      <TotalsRow isMain id="grand" label={t.taxTotals.grandTotal} total={perLine.grand} fit={fit} />
+      {invoice && (
+        <View className="mt-px">
+          <TotalsRow
+            isMain
+            id="invoice"
+            label={t.taxTotals.invoiceRow}
+            total={invoice.grand}
+            fit={fit}
+          />
+          <InvoiceTaxes invoice={invoice} />
+        </View>
       )}
     </View>
   );

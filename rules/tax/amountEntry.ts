@@ -1,34 +1,83 @@
-import { type DigitKey, eraseLast, typeDigits } from "../number/entry";
+import { DISPLAY_DIGITS } from "../number/decimal";
+import { type DigitKey, eraseLast, isDigitKey, typeDigits } from "../number/entry";
+import { type LineAmount, unitPrice } from "./lines";
 
-export type AmountKey = DigitKey | "sign" | "backspace" | "c";
+export type AmountKey = DigitKey | "sign" | "multiply" | "backspace" | "c";
 
-/** The amount being typed for the next line of Tax Totals. */
+/** The amount being typed for a line of Tax Totals. */
 export interface AmountEntry {
-  digits: string;
+  price: string;
   negative: boolean;
+  /** Null until × is pressed, and empty until a digit follows. */
+  quantity: string | null;
+  /** Set while a stored line's amount stands untyped: the entry that a digit starts from. */
+  restart?: AmountEntry;
 }
 
-export const BLANK_AMOUNT: AmountEntry = { digits: "0", negative: false };
+export const BLANK_AMOUNT: AmountEntry = { price: "0", negative: false, quantity: null };
 
-export function editAmount(entry: AmountEntry, key: AmountKey): AmountEntry {
+/** A line's amount, ready to be typed over or edited. */
+export function entryOf(line: LineAmount): AmountEntry {
+  const price = unitPrice(line);
+  return {
+    price: String(Math.abs(price ?? line.amount)),
+    negative: line.amount < 0,
+    quantity: price === null ? null : String(line.quantity),
+    restart: BLANK_AMOUNT,
+  };
+}
+
+/** Price × quantity without the sign, or null past 12 digits. */
+function product({ price, quantity }: AmountEntry): number | null {
+  const yen = Number(price) * Number(quantity || 1);
+  return yen < 10 ** DISPLAY_DIGITS ? yen : null;
+}
+
+/** A second × carries on from the product, as on the calculator. */
+function multiply(entry: AmountEntry): AmountEntry {
+  const yen = product(entry);
+  return yen ? { ...entry, price: String(yen), quantity: "" } : entry;
+}
+
+function erase(entry: AmountEntry): AmountEntry {
+  const { price, quantity } = entry;
+  if (quantity !== null) return { ...entry, quantity: quantity ? quantity.slice(0, -1) : null };
+  return price === "0" ? BLANK_AMOUNT : { ...entry, price: eraseLast(price) };
+}
+
+function append(entry: AmountEntry, key: DigitKey): AmountEntry {
+  return entry.quantity === null
+    ? { ...entry, price: typeDigits(entry.price, key) }
+    : { ...entry, quantity: typeDigits(entry.quantity || "0", key) };
+}
+
+export function editAmount({ restart, ...entry }: AmountEntry, key: AmountKey): AmountEntry {
+  if (isDigitKey(key)) return append(restart ?? entry, key);
   switch (key) {
     case "c":
       return BLANK_AMOUNT;
-    case "sign":
-      return { ...entry, negative: !entry.negative };
     case "backspace":
-      return entry.digits === "0" ? BLANK_AMOUNT : { ...entry, digits: eraseLast(entry.digits) };
-    default:
-      return { ...entry, digits: typeDigits(entry.digits, key) };
+      return erase(entry);
+    case "multiply":
+      // On a stored line it asks for the quantity afresh.
+      return multiply(restart ? { ...entry, quantity: null } : entry);
+    case "sign":
+      // ± may also be the first key of a discount that is typed over the stored amount.
+      return { ...entry, negative: !entry.negative, restart: restart && editAmount(restart, key) };
   }
 }
 
-/** The amount as typed. A minus pressed first stands alone until the digits follow. */
-export function amountText({ digits, negative }: AmountEntry): string {
-  return negative ? `-${digits === "0" ? "" : digits}` : digits;
+/** The price as typed. A minus pressed first stands alone until the digits follow. */
+export function priceText({ price, negative }: AmountEntry): string {
+  return negative ? `-${price === "0" ? "" : price}` : price;
 }
 
-/** Whole yen, or null while there is nothing to add. */
-export function amountValue(entry: AmountEntry): number | null {
-  return entry.digits === "0" ? null : Number(amountText(entry));
+/** What the entry would put on a line, or why it makes none. */
+export function amountOf(entry: AmountEntry): LineAmount | "empty" | "too-large" {
+  const yen = product(entry);
+  if (yen === null) return "too-large";
+  if (yen === 0) return "empty";
+  const amount = entry.negative ? -yen : yen;
+  const quantity = Number(entry.quantity);
+  return quantity > 1 ? { amount, quantity } : { amount };
 }

@@ -14,11 +14,11 @@ export function isTaxRate(rate: unknown): rate is TaxRate {
   return typeof rate === "number" && Number.isInteger(rate) && rate >= 0 && rate <= 99;
 }
 
-/** The rates to choose from, lowest first. */
-export function offeredRates(extraRate: TaxRate | null): TaxRate[] {
-  return [...new Set([...TAX_RATES, ...(extraRate === null ? [] : [extraRate])])].sort(
-    (a, b) => a - b,
-  );
+/** The rates to choose from, lowest first. `inUse` adds those that data holds, offered or not. */
+export function offeredRates(extraRate: TaxRate | null, inUse: Iterable<TaxRate> = []): TaxRate[] {
+  const rates = new Set([...TAX_RATES, ...inUse]);
+  if (extraRate !== null) rates.add(extraRate);
+  return [...rates].sort((a, b) => a - b);
 }
 
 export interface TaxSplit {

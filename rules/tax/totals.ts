@@ -1,6 +1,6 @@
-import { Decimal, sum } from "../number/decimal";
-import { type Rounding } from "../number/rounding";
-import { addTax, invoiceTax, removeTax, TAX_RATES, type TaxRate, type TaxSplit } from "./tax";
+import { Decimal } from "../number/decimal";
+import type { Rounding } from "../number/rounding";
+import { invoiceTax, offeredRates, type TaxRate } from "./tax";
 
 export interface TaxLine {
   id: string;
@@ -12,46 +12,98 @@ export interface TaxLine {
   quantity?: number;
 }
 
+/** This many 12-digit lines, with tax, stay under 2^53, so sums of whole yen are exact. */
 export const MAX_TAX_LINES = 1000;
 
-export interface RateTotal extends TaxSplit {
-  rate: TaxRate;
-  /** The tax as an invoice rounds it, once for the rate, where that differs from `tax`. */
-  invoiceTax: Decimal | null;
+export const TOTAL_PARTS = ["preTax", "tax", "inclusive"] as const;
+export type TotalPart = (typeof TOTAL_PARTS)[number];
+
+/** Whole yen. */
+export type Total = Record<TotalPart, number>;
+
+export interface Totals {
+  byRate: (Total & { rate: TaxRate })[];
+  grand: Total;
 }
 
-export interface TaxTotals {
-  byRate: RateTotal[];
-  grand: TaxSplit;
+export interface ReceiptTotals {
+  /** Rounded on each line, for every rate that is offered or in use. */
+  perLine: Totals;
+  /** Rounded once for each rate in use. Null where that changes no figure. */
+  invoice: Totals | null;
 }
 
-function addUp(splits: readonly TaxSplit[]): TaxSplit {
-  const preTax = sum(splits.map((split) => split.preTax));
-  const tax = sum(splits.map((split) => split.tax));
-  return { preTax, tax, inclusive: preTax.plus(tax) };
+/** One rate's amounts as they were entered, and their tax rounded line by line. */
+interface Sums {
+  exclusive: number;
+  inclusive: number;
+  taxAdded: number;
+  taxIncluded: number;
 }
 
-function taxRoundedOnce(lines: readonly TaxLine[], rate: TaxRate, rounding: Rounding): Decimal {
-  const total = (inclusive: boolean): Decimal =>
-    sum(lines.filter((line) => line.inclusive === inclusive).map((line) => line.amount));
-  return invoiceTax(total(false), total(true), rate, rounding);
+const NO_SUMS: Sums = { exclusive: 0, inclusive: 0, taxAdded: 0, taxIncluded: 0 };
+
+/**
+ * An exact division of integers, rounded like `roundToYen`. Every new line totals the whole receipt
+ * again, which in decimal.js would take longer than a frame.
+ */
+function divideToYen(top: number, bottom: number, rounding: Rounding): number {
+  const rest = top % bottom;
+  const goesUp = rounding === "up" || (rounding === "nearest" && 2 * Math.abs(rest) >= bottom);
+  return (top - rest) / bottom + (goesUp ? Math.sign(rest) : 0);
 }
 
-function totalRate(lines: readonly TaxLine[], rate: TaxRate, rounding: Rounding): RateTotal {
-  const total = addUp(
-    lines.map((line) =>
-      (line.inclusive ? removeTax : addTax)(new Decimal(line.amount), rate, rounding),
-    ),
+function sumByRate(lines: readonly TaxLine[], rounding: Rounding): Map<TaxRate, Sums> {
+  const byRate = new Map<TaxRate, Sums>();
+  for (const { rate, amount, inclusive } of lines) {
+    const sums = byRate.get(rate) ?? { ...NO_SUMS };
+    byRate.set(rate, sums);
+    if (inclusive) {
+      sums.inclusive += amount;
+      sums.taxIncluded += amount - divideToYen(amount * 100, 100 + rate, rounding);
+    } else {
+      sums.exclusive += amount;
+      sums.taxAdded += divideToYen(amount * rate, 100, rounding);
+    }
+  }
+  return byRate;
+}
+
+function totalOf(inclusive: number, tax: number): Total {
+  return { preTax: inclusive - tax, tax, inclusive };
+}
+
+function roundedPerLine({ exclusive, inclusive, taxAdded, taxIncluded }: Sums): Total {
+  return totalOf(exclusive + taxAdded + inclusive, taxAdded + taxIncluded);
+}
+
+/** Inclusive lines are paid as they stand, so only the exclusive lines' tax adds to the total. */
+function roundedOnce({ exclusive, inclusive }: Sums, rate: TaxRate, rounding: Rounding): Total {
+  const taxWith = (included: number): number =>
+    invoiceTax(new Decimal(exclusive), new Decimal(included), rate, rounding).toNumber();
+  return totalOf(exclusive + taxWith(0) + inclusive, taxWith(inclusive));
+}
+
+function totalRates(rates: readonly TaxRate[], totalAt: (rate: TaxRate) => Total): Totals {
+  const byRate = rates.map((rate) => ({ ...totalAt(rate), rate }));
+  const sum = (part: TotalPart): number => byRate.reduce((yen, row) => yen + row[part], 0);
+  return { byRate, grand: totalOf(sum("inclusive"), sum("tax")) };
+}
+
+export function totalTaxLines(
+  lines: readonly TaxLine[],
+  rounding: Rounding,
+  extraRate: TaxRate | null,
+): ReceiptTotals {
+  const sums = sumByRate(lines, rounding);
+  const rates = offeredRates(extraRate, sums.keys());
+  const perLineAt = (rate: TaxRate): Total => roundedPerLine(sums.get(rate) ?? NO_SUMS);
+  const invoice = totalRates(
+    rates.filter((rate) => sums.has(rate)),
+    (rate) => roundedOnce(sums.get(rate) ?? NO_SUMS, rate, rounding),
   );
-  const once = taxRoundedOnce(lines, rate, rounding);
-  return { ...total, rate, invoiceTax: once.eq(total.tax) ? null : once };
-}
-
-export function linesAt(lines: readonly TaxLine[], rate: TaxRate): TaxLine[] {
-  return lines.filter((line) => line.rate === rate);
-}
-
-export function totalTaxLines(lines: readonly TaxLine[], rounding: Rounding): TaxTotals {
-  const byRate = TAX_RATES.map((rate) => totalRate(linesAt(lines, rate), rate, rounding));
-  return { byRate, grand: addUp(byRate) };
+  const differs = invoice.byRate.some((row) =>
+    TOTAL_PARTS.some((part) => row[part] !== perLineAt(row.rate)[part]),
+  );
+  return { perLine: totalRates(rates, perLineAt), invoice: differs ? invoice : null };
 }

@@ -1,0 +1,53 @@
+import { announce } from "@/components/base/announce";
+import { confirm } from "@/components/base/ask";
+import { toast } from "@/components/base/Toast";
+import type { Catalogue } from "@/locales/en";
+import { formatNumber } from "@/rules/number/format";
+import type { TaxRate } from "@/rules/tax/tax";
+import { MAX_TAX_LINES, type TaxLine } from "@/rules/tax/totals";
+import { allow } from "@/state/access";
+import {
+  clearLines,
+  deleteLine,
+  enterLine,
+  type LineRefusal,
+  type Undo,
+  useTaxTotals,
+} from "@/state/taxTotals";
+
+import { lineName } from "./lineText";
+
+// Each change to the receipt, with what the user is told about it.
+
+function refuse(refusal: LineRefusal, { taxTotals }: Catalogue): void {
+  const text = {
+    empty: taxTotals.noAmount,
+    "too-large": taxTotals.tooLarge,
+    full: taxTotals.full(formatNumber(MAX_TAX_LINES)),
+  }[refusal];
+  toast({ text, danger: true });
+}
+
+function offerUndo(text: string, undo: Undo | null, t: Catalogue): void {
+  if (undo) toast({ text, undo: () => undo() || refuse("full", t) });
+}
+
+export function enterAt(rate: TaxRate, t: Catalogue): void {
+  const { correction } = useTaxTotals.getState();
+  const change = enterLine(rate);
+  // A rate key pressed twice finds nothing to add, which needs no message.
+  if (change === null || (change === "empty" && !correction)) return;
+  if (typeof change === "string") return refuse(change, t);
+  announce(lineName(change.line, t));
+  if (correction) offerUndo(t.taxTotals.corrected(correction.number), change.undo ?? null, t);
+}
+
+export function removeLine(line: TaxLine, t: Catalogue): void {
+  offerUndo(t.common.deletedNamed(formatNumber(line.amount)), deleteLine(line.id), t);
+}
+
+export async function clearReceipt(count: number, t: Catalogue): Promise<void> {
+  const question = { title: t.taxTotals.clearTitle(count), action: t.taxTotals.clearAll };
+  if (allow("TaxTotals") && (await confirm(question)))
+    offerUndo(t.taxTotals.cleared(count), clearLines(), t);
+}
