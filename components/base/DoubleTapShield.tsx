@@ -23,6 +23,9 @@ function noteTouch({ nativeEvent }: GestureResponderEvent): void {
   if (touch) lastTouch = { left: touch.pageX - SIDE / 2, top: touch.pageY - SIDE / 2 };
 }
 
+/** On the way down to a key, which acts on the way back up. The typings lack this prop. */
+const NOTING: object = { onTouchStartCapture: noteTouch };
+
 /** For a moment, keeps a second tap off whatever the last one has brought under the finger. */
 export function shieldLastTouch(): void {
   if (!lastTouch) return;
@@ -56,7 +59,7 @@ function Shield(): ReactElement | null {
 /** Wraps the whole app, so that the shield lies over screens, sheets and toasts alike. */
 export function DoubleTapShield({ children }: PropsWithChildren): ReactElement {
   return (
-    <View collapsable={false} className="flex-1 overflow-hidden" onTouchStart={noteTouch}>
+    <View collapsable={false} className="flex-1 overflow-hidden" {...NOTING}>
       {children}
       <Shield />
     </View>

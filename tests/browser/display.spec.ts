@@ -41,7 +41,7 @@ test("the display reads like a tape, and names what it holds and shows", async (
   await expect(app.id("display-status")).toHaveText("MR Memory");
   await expect(app.id("key-mr")).toHaveText("MC");
   await app.keys("1 + 1 = = C * 1.3 K");
-  await expect(app.id("display-expression")).toHaveText("");
+  await expect(app.page.getByTestId("display-expression")).toHaveText("");
   await expect(app.id("display-indicators")).toHaveText("GT (2) 5M −12,060K × 1.3");
   await app.keys("AC");
   await expect(app.id("display-status")).toHaveText("⌫ brings it back");

@@ -79,7 +79,7 @@ test("the longest formula opens in History, and its last line is corrected in vi
   await app.importBackup(backupText({ history: [longest] }));
   await app.tab("History");
   await app.id("history-row").getByRole("button").first().tap();
-  await app.id("formula-list").evaluate((list) => list.scrollTo(0, 1e6));
+  await app.id("formula-list").evaluate((list) => list.scrollBy(0, 1e6));
   const last = app.page.getByRole("button", { name: "Line 2500," });
   await last.tap();
   await app.keys("1");

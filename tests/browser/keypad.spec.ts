@@ -59,7 +59,7 @@ test("no press is lost or doubled when each lands before the last has lifted", a
     await fingers.land({ [n % 2]: testId });
     if (n > 0) await fingers.lift((n + 1) % 2);
   }
-  await fingers.lift(0);
+  await fingers.lift(1);
   await expect(app.id("display-expression")).toHaveText("1,200 + 34 → Tax-In 8%");
 });
 
@@ -156,7 +156,7 @@ test("a calculation is stored even when the app is closed straight after it", as
   await app.keys("6 * 7 =");
   await app.page.reload();
   await app.tab("History");
-  await expect(app.id("history-row")).toHaveText([/^6 × 7.*42$/]);
+  await expect(app.id("history-row")).toHaveText([/^6 ×\s7.*42$/]);
   await app.tab("Calculator");
   await expect(app.id("display-value")).toHaveText("42");
 });
