@@ -15,7 +15,7 @@ export const storage: typeof english = {
     settingsLost: "端数処理を確認し、購入済みなら「購入を復元」を押してください。",
     unsaved: "端末に保存できませんでした",
     freeStorage:
-      "アプリを終了すると変更が失われます。空き容量を増やすか、バックアップを書き出してください。",
+      "アプリの終了で変更が消えます。空き容量を増やすか、バックアップを書き出してください。",
     unsavedMark: "未保存",
     settingsMark: "設定を確認",
     linesMark: "明細が不足",
