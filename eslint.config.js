@@ -31,6 +31,20 @@ zones.push({
   message: "Base components know no business.",
 });
 
+/** scripts/treeShake.js keeps only the parts of valibot that it finds as `v.name` under data/. */
+const restrictValibot = (files, unless) => ({
+  files: [files],
+  rules: {
+    "no-restricted-syntax": [
+      "error",
+      {
+        selector: `[source.value='valibot'][importKind!='type']${unless}`,
+        message: "Import valibot under data/ only, as `import * as v`.",
+      },
+    ],
+  },
+});
+
 module.exports = defineConfig([
   { ignores: ["dist", ".scratch", ".expo", "android", "ios", "test-results"] },
   expo,
@@ -70,6 +84,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  restrictValibot(`{${Object.keys(LAYERS).join()}}/**`, ""),
+  restrictValibot("data/**/*.ts", ":not(:has(ImportNamespaceSpecifier[local.name='v']))"),
   {
     files: ["rules/**"],
     rules: {

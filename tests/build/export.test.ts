@@ -31,6 +31,12 @@ test("both phone bundles export, with the real billing and nothing from the test
       );
       expect(own).toContain("/device/billing/createBilling.ts");
       expect(own.filter((source) => /tests\/|\.web\./.test(source))).toEqual([]);
+      // Of valibot, what the schemas call and nothing else.
+      const code = readFileSync(join(folder, bundle));
+      expect(["max_length", "credit_card"].map((text) => code.includes(text))).toEqual([
+        true,
+        false,
+      ]);
     }
   } finally {
     rmSync(folder, { recursive: true });

@@ -1,6 +1,12 @@
 import { spawnSync } from "node:child_process";
 import { join } from "node:path";
 
+function lint(file, input) {
+  const eslint = join("node_modules", "eslint", "bin", "eslint.js");
+  const args = [eslint, "--stdin", "--stdin-filename", file];
+  return spawnSync(process.execPath, args, { input, encoding: "utf8" }).stdout;
+}
+
 test.each([
   ["rules/trial.ts", "@/state/access"],
   ["data/history.ts", "@/device/ids"],
@@ -9,15 +15,15 @@ test.each([
   ["components/base/Icon.tsx", "@/rules/trial"],
   ["screens/App.tsx", "@/tests/support/keys"],
 ])("the linter stops %s from importing %s", (file, source) => {
-  const args = [
-    join("node_modules", "eslint", "bin", "eslint.js"),
-    "--stdin",
-    "--stdin-filename",
-    file,
-  ];
-  const { stdout } = spawnSync(process.execPath, args, {
-    input: `import "${source}";\n`,
-    encoding: "utf8",
-  });
-  expect(stdout).toContain("import/no-restricted-paths");
+  expect(lint(file, `import "${source}";\n`)).toContain("import/no-restricted-paths");
 });
+
+test.each([
+  ["data/history.ts", "{ email }"],
+  ["state/access.ts", "* as v"],
+])(
+  "the linter stops %s from taking %s from valibot, which the bundle would lack",
+  (file, names) => {
+    expect(lint(file, `import ${names} from "valibot";\n`)).toContain("Import valibot under data/");
+  },
+);
