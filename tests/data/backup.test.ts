@@ -98,12 +98,21 @@ describe("importing", () => {
     expect(history.map((row) => row.id)).toEqual(["h1", "h2", "h3", "h4"]);
   });
 
-  test("Merge keeps a page that it could not read, and Replace leaves it alone", async () => {
+  test("Merge changes nothing while a read fails", async () => {
     const store = await storeWith(OLD);
     const key = store.keyOf("history");
     store.fails = (call, asked) => call === "get" && asked === key;
-    await importInto(openDatabase(store), NEW, "merge");
-    store.fails = () => false;
+    expect(await importInto(openDatabase(store), NEW, "merge")).toBe(false);
+    expect(await afterRestart(store)).toEqual(OLD);
+  });
+
+  test("Merge keeps a damaged page, and Replace leaves it alone", async () => {
+    const store = await storeWith(OLD);
+    const key = store.keyOf("history");
+    const intact = store.values.get(key);
+    store.values.set(key, "{");
+    expect(await importInto(openDatabase(store), NEW, "merge")).toBe(true);
+    store.values.set(key, intact);
     expect((await newestHistory(openDatabase(store), 500)).items).toHaveLength(130);
 
     store.values.set(key, "{");
