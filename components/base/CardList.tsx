@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from "react";
-import { FlatList, type FlatListProps, View } from "react-native";
+import { type CellRendererProps, FlatList, type FlatListProps, View } from "react-native";
 
 import { useWindowSize } from "@/theme/sizing";
 
-const CONTENT = { flexGrow: 1, paddingHorizontal: 16, paddingBottom: 16 };
+const CONTENT = { flexGrow: 1, paddingHorizontal: 16, paddingBottom: 8 };
 
 /** A two-line card with its gap, and the least that a page's bars take. */
 const ROW_HEIGHT = 74;
@@ -13,9 +13,20 @@ const BARS_HEIGHT = 180;
 const DRAWN = 5;
 const LOAD_AHEAD = 3;
 
-/** The list measures a separator with its row. A container's `gap` would put its spacers out. */
-function Gap(): ReactElement {
-  return <View className="h-2" />;
+/**
+ * A card with the gap under it, since the list's spacers would not count a container's `gap`. A
+ * browser measures a covered screen's rows as 0, which would lose the list its place.
+ */
+function Row({ children, onLayout, onFocusCapture }: CellRendererProps<unknown>): ReactElement {
+  return (
+    <View
+      className="pb-2"
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+      {...{ onFocusCapture }}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Cards 8 apart. It opens with one screenful, and draws only those near the screen. */
@@ -26,7 +37,7 @@ export function CardList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }
       initialNumToRender={Math.ceil((height - BARS_HEIGHT) / ROW_HEIGHT)}
       windowSize={DRAWN}
       onEndReachedThreshold={LOAD_AHEAD}
-      ItemSeparatorComponent={Gap}
+      CellRendererComponent={Row}
       contentContainerStyle={CONTENT}
       {...props}
     />

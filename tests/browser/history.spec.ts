@@ -75,7 +75,7 @@ test("a row shows its local time of day, and the switch keeps to starred rows", 
   await openHistory(app, [...STARRED, historyItem(3900, { note: "Rent" })]);
   await expect(app.id("history-row").first()).toContainText("13:05 · Rent");
   await app.radio("Starred").tap();
-  await expect(app.id("history-row")).toHaveText([/^2 \+ 1/, /^0 \+ 1/]);
+  await expect(app.id("history-row")).toHaveText([/^2\s\+\s1/, /^0\s\+\s1/]);
   await app.radio("All").tap();
   await expect(app.id("history-row")).toHaveCount(5);
 });
@@ -87,7 +87,7 @@ test("Clear asks first, and keeps the starred rows", async ({ app }) => {
   await expect(app.id("history-row")).toHaveCount(4);
   await app.tap("Clear");
   await app.confirm("Clear");
-  await expect(app.id("history-row")).toHaveText([/^2 \+ 1/, /^0 \+ 1/]);
+  await expect(app.id("history-row")).toHaveText([/^2\s\+\s1/, /^0\s\+\s1/]);
 });
 
 test("after the trial Clear offers the purchase and deletes nothing", async ({ app }) => {
