@@ -67,11 +67,3 @@ export interface DateRange {
 export function inRange(date: string, { from, to }: DateRange): boolean {
   return date >= from && date <= to;
 }
-
-export function monthsOf({ from, to }: DateRange): string[] {
-  const months: string[] = [];
-  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) {
-    months.push(month);
-  }
-  return months;
-}
