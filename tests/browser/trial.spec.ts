@@ -44,3 +44,21 @@ test("after the trial the tools are locked, while tax, % and stored lines stay i
   await app.confirm("Close");
   await expect(app.id("total-grand-inclusive")).toHaveText("1,080");
 });
+
+for (const locale of ["en-US", "ja-JP"]) {
+  test.describe(`${locale} on the smallest phone`, () => {
+    test.use({ locale, viewport: { width: 320, height: 533 } });
+
+    test("the trial's terms stand whole between the rate and the number, until a restart", async ({
+      app,
+    }) => {
+      const [rate, terms, value] = await Promise.all(
+        ["rate-10", "trial-notice", "display-value"].map((id) => app.id(id).boundingBox()),
+      );
+      expect(terms.y).toBeGreaterThanOrEqual(rate.y + rate.height);
+      expect(terms.y + terms.height).toBeLessThanOrEqual(value.y);
+      await app.restart();
+      await expect(app.id("trial-notice")).toHaveCount(0);
+    });
+  });
+}

@@ -61,6 +61,23 @@ test.each([
   expect((await afterRestart(app.store)).persons).toEqual([person("p1")]);
 });
 
+test("the trial's terms show at first launch with no tap and no price query, and not again", async () => {
+  const terms = /^Everything is free for 30 days\. Then .* lock, and one payment unlocks them/;
+  const shop = fakeStore({ connect: "hangs", owned: "hangs" });
+  const first = await launch({ billing: shop.billing });
+  expect(first.shows(terms)).toBe(true);
+  await first.keys("1 + 2 =");
+  expect(first.text("display-value")).toBe("3");
+  expect(shop.calls).not.toContain("findProduct");
+  const untouched = await launch();
+  expect((await launch({ store: untouched.store })).shows(/^Everything is free/)).toBe(false);
+});
+
+test("a buyer who reinstalls is not told of a trial", async () => {
+  const app = await launch({ billing: fakeStore({ owned: "purchased" }).billing });
+  expect(app.shows(/^Everything is free/)).toBe(false);
+});
+
 describe("the price", () => {
   test("is the store's own, on the sheet and in Settings, and is asked for only there", async () => {
     const app = await afterTrial({ price: "1.234,50 €" });
@@ -165,7 +182,7 @@ test("a purchase found at launch reads as restored, and no price is asked for", 
 
 test.each([
   ["en-US", "Privacy policy", /sends nothing to its developer/],
-  ["ja-JP", "プライバシーポリシー", /開発者に情報を送信することはありません/],
+  ["ja-JP", "プライバシーポリシー", /開発者に情報は送信しません/],
 ])("Settings holds the privacy policy in %s", async (language, title, promise) => {
   const app = await launch({ language });
   await app.tab("Settings");
