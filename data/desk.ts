@@ -8,7 +8,7 @@ import type { Stamped } from "@/rules/records";
 import { isTaxRate, type TaxRate } from "@/rules/tax/tax";
 
 import { schemaOf } from "./schemaOf";
-import { instantSchema } from "./schemas";
+import { instantSchema, tokenSchema } from "./schemas";
 import type { KeyValueStore } from "./storage/keyValue";
 
 const DESK_VERSION = 1;
@@ -23,13 +23,7 @@ export interface Desk {
 }
 
 const number = v.pipe(v.string(), v.check(isDecimalText));
-const tokens = v.array(
-  v.object({
-    type: v.picklist(["num", "op"]),
-    value: v.string(),
-    recalled: v.optional(v.picklist(REGISTERS)),
-  }),
-);
+const tokens = v.array(tokenSchema);
 const closers = v.pipe(v.array(v.picklist(["equals", ...MEMORY_KEYS])), v.readonly());
 
 const stateSchema = schemaOf<FlatState>()(

@@ -86,7 +86,7 @@ export const taxLineSchema = schemaOf<TaxLine>()(
   }),
 );
 
-const tokenSchema = schemaOf<Token>()(
+export const tokenSchema = schemaOf<Token>()(
   v.object({
     type: v.picklist(["num", "op"]),
     recalled: v.optional(v.picklist(REGISTERS)),

@@ -1,6 +1,5 @@
 import { create, type StoreApi } from "zustand";
 
-import type { ShiftField } from "@/rules/time/shift";
 import { type Calculator, newCalculator } from "@/rules/calculator/state";
 import { DEFAULT_RATE } from "@/rules/tax/tax";
 import { pressTime, type TimeKey } from "@/rules/time/timeCalculator";
@@ -17,17 +16,4 @@ export function pressTimeKey(key: TimeKey): void {
   const { state, row } = pressTime(useTimeCalculator.getState(), key);
   useTimeCalculator.setState(state, true);
   if (row) logTime(row);
-}
-
-type ShiftForm = Record<ShiftField | "regular", string>;
-
-export const useShiftForm = create<ShiftForm>(() => ({
-  inMin: "",
-  outMin: "",
-  breakMin: "",
-  regular: "",
-}));
-
-export function editShift(field: keyof ShiftForm, text: string): void {
-  if (allow("TimeMode")) useShiftForm.setState({ [field]: text });
 }

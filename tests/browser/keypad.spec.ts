@@ -1,6 +1,7 @@
 import { KEYPAD_CASES, testIdsOf } from "../support/keys";
 import { DAY, NOW } from "../support/records";
 import { expect, test } from "./support/app";
+import { doubleTap } from "./support/doubleTap";
 
 /** Fingers that go down and up on their own. */
 async function hand(app) {
@@ -119,27 +120,17 @@ test("a keyboard works the keypad that is in view, and no other", async ({ app }
 test("a double tap on the menu, Back or a locked key does one thing, and 00 twice counts twice", async ({
   app,
 }) => {
-  // On a stopped clock the taps are a double tap however slow the machine is.
-  const doubleTap = async (control) => {
-    const { x, y, width, height } = await control.boundingBox();
-    await app.steady();
-    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 5000);
-    for (let tap = 0; tap < 2; tap++) {
-      await app.page.touchscreen.tap(x + width / 2, y + height / 2);
-      await app.page.clock.runFor(150);
-    }
-    await app.page.clock.resume();
-  };
-  await doubleTap(app.id("menu"));
-  await doubleTap(app.page.getByRole("menuitem", { name: "Tax Totals" }));
+  const twice = (control) => doubleTap(app, control, 150);
+  await twice(app.id("menu"));
+  await twice(app.page.getByRole("menuitem", { name: "Tax Totals" }));
   await expect(app.id("tax-amount")).toHaveText("0");
-  await doubleTap(app.button("Back"));
+  await twice(app.button("Back"));
   await app.keys("1");
-  await doubleTap(app.id("key-00"));
+  await twice(app.id("key-00"));
   await app.keys("in");
   await expect(app.id("display-value")).toHaveText("11,000");
   await app.setDate(NOW + 31 * DAY);
-  await doubleTap(app.id("key-constant"));
+  await twice(app.id("key-constant"));
   await expect(app.page.getByRole("dialog")).toBeVisible();
 });
 

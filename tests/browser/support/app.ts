@@ -59,11 +59,7 @@ function driver(page, t) {
     async fill(texts) {
       for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
     },
-    /** Taps a saving button, after the time in which the app would take it for a double tap. */
-    async save(name = t.common.save) {
-      await page.waitForTimeout(320);
-      await app.tap(name);
-    },
+    save: (name = t.common.save) => app.tap(name),
     async download(name) {
       const [file] = await Promise.all([page.waitForEvent("download"), app.save(name)]);
       return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
