@@ -10,6 +10,8 @@ interface Props {
   detail?: string;
   warning?: string;
   amount?: string;
+  /** A word or figure under the amount. */
+  mark?: string;
   /** An icon or a button of its own, at the right edge. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -22,6 +24,7 @@ export function ListCard({
   detail,
   warning,
   amount,
+  mark,
   trailing,
   onPress,
   testID,
@@ -42,6 +45,7 @@ export function ListCard({
       {amount ? (
         <Text style={TABULAR} className="ml-auto max-w-full text-right text-lg font-bold text-ink">
           {amount}
+          {mark ? <Text className="text-[13px] text-accent">{`\n${mark}`}</Text> : null}
         </Text>
       ) : null}
     </>

@@ -12,7 +12,7 @@ import { formatClock } from "@/rules/time/clock";
 import { allow } from "@/state/access";
 import { changeRow, useHistory } from "@/state/history";
 
-import { formulaSummary } from "./formulaSummary";
+import { formulaSummary, resultMark } from "./formulaSummary";
 
 interface Props {
   item: HistoryItem;
@@ -44,6 +44,7 @@ export const HistoryCard = memo(function HistoryCard({
       title={formulaSummary(item, t)}
       detail={item.note ? `${time} · ${item.note}` : time}
       amount={resultText(item.mode, item.result)}
+      mark={resultMark(item, t)}
       trailing={
         item.saved && (
           <IconButton icon="star" color="accent" label={t.history.unstar} onPress={unstar} />

@@ -1,20 +1,20 @@
 import type { Catalogue } from "@/locales/en";
-import { closersText, formulaText } from "@/rules/calculator/formula";
+import { formulaText, KEY_SIGNS } from "@/rules/calculator/formula";
 import { AMOUNTS } from "@/rules/calculator/notation";
 import { formulaOfRow, type HistoryItem, notationOf, otherTaxFigure } from "@/rules/history";
 
-/** A card has room for the start of a formula. */
-const TOKENS_SHOWN = 15;
+const TOKENS_SHOWN = 25;
 
-/** A row's formula, with the memory key that closed it and the tax that it came to. */
-export function formulaSummary(item: HistoryItem, { calculator }: Catalogue): string {
-  const { mode, tokens, closedBy } = item;
+/** The start of a formula, which is all that a card has room for. */
+export function formulaSummary({ mode, tokens }: HistoryItem, t: Catalogue): string {
   const shown = formulaOfRow({ mode, tokens: tokens.slice(0, TOKENS_SHOWN) });
+  const text = formulaText(shown, t.calculator.taxWords, notationOf(mode));
+  return shown.length < tokens.length ? `${text} …` : text;
+}
+
+/** What stands with a row's result: its tax, and the memory key that closed it. */
+export function resultMark(item: HistoryItem, t: Catalogue): string {
   const other = otherTaxFigure(item);
-  return [
-    formulaText(shown, calculator.taxWords, notationOf(mode)),
-    shown.length < tokens.length ? " …" : "",
-    closersText(closedBy ? [closedBy] : []),
-    other ? calculator.withFigure(calculator.taxWords[other.name], AMOUNTS.show(other.value)) : "",
-  ].join("");
+  const figure = other && `${t.calculator.taxWords[other.name]} ${AMOUNTS.show(other.value)}`;
+  return [figure, item.closedBy && KEY_SIGNS[item.closedBy]].filter(Boolean).join(" · ");
 }

@@ -31,7 +31,6 @@ export const calculator = {
       tax: "Tax",
       atRate: (word: string, rate: number): string => `${word} ${rate}%`,
     },
-    withFigure: (name: string, figure: string): string => ` (${name}\u00a0${figure})`,
     besideInvoice: (label: string, figure: string): string => `${label} · Invoice ${figure}`,
     recalled: { gt: "GT Grand total", mr: "MR Memory" },
     wentTo: { "m-plus": "Added to memory", "m-minus": "Taken from memory" },

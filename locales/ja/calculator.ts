@@ -31,7 +31,6 @@ export const calculator: typeof english = {
       tax: "税額",
       atRate: (word, rate) => `${word}（${rate}%）`,
     },
-    withFigure: (name, figure) => ` ${name}\u00a0${figure}`,
     besideInvoice: (label, figure) => `${label}インボイス方式 ${figure}`,
     recalled: { gt: "GT 総合計", mr: "MR メモリー" },
     wentTo: { "m-plus": "メモリーに加算", "m-minus": "メモリーから減算" },

@@ -19,7 +19,7 @@ test("Save stores the edit and the note and stars the row, and the star comes of
   await app.restart();
   await app.tab("History");
   await expect(app.id("history-row")).toContainText(
-    /^1,980\s→\sTax-In\s8% \(Tax\s158\).*Invoice 12.*2,138/,
+    /^1,980\s→\sTax-In\s8%.*Invoice 12.*2,138\sTax 158/,
   );
   await app.tap("Remove star");
   await expect(app.button("Remove star")).toHaveCount(0);
@@ -37,7 +37,7 @@ test("carrying on at the keypad never overwrites a row that was edited meanwhile
   await app.tab("History");
   await expect(app.id("history-row")).toContainText([
     /^1,000\s→\sTax-In\s10% ×\s2.*2,200$/,
-    /^500\s→\sTax-In\s10% \(Tax\s50\).*550/,
+    /^500\s→\sTax-In\s10%.*550\sTax 50/,
   ]);
 });
 
@@ -76,8 +76,5 @@ test("History tells a refund from a sale, and keeps a taxed amount whose tax was
 }) => {
   await app.keys("980 * 3 in in 1250 * 2 M-");
   await app.tab("History");
-  await expect(app.id("history-row")).toHaveText([
-    /^1,250 ×\s2\sM−.*2,500$/,
-    /\(Tax\s294\).*3,234$/,
-  ]);
+  await expect(app.id("history-row")).toHaveText([/^1,250 ×\s2.*2,500\sM−$/, /3,234\sTax 294$/]);
 });
