@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Text, View } from "react-native";
 
 import { announce } from "@/components/base/announce";
@@ -7,7 +7,7 @@ import { TextAction } from "@/components/base/TextAction";
 import { toast } from "@/components/base/Toast";
 import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { useText } from "@/locales/TextProvider";
-import { canRemoveLine, insertLine, removeLine, selectLine } from "@/rules/calculator/draft";
+import { canRemoveLine, type Draft, insertLine, removeLine } from "@/rules/calculator/draft";
 import { isFault } from "@/rules/calculator/evaluate";
 import { plain } from "@/rules/number/decimal";
 import { useWindowSize } from "@/theme/sizing";
@@ -16,22 +16,32 @@ import { LineKeypad } from "./LineKeypad";
 import { LineList } from "./LineList";
 import type { FormulaDraft } from "./useFormulaDraft";
 
-function LineActions({ formula }: { formula: FormulaDraft }): ReactElement {
+/** Insert and Remove for the selected line, Undo straight after a removal, and otherwise `label`. */
+function LineActions({ formula, label }: Pick<Props, "formula" | "label">): ReactElement {
   const t = useText();
   const { draft, change } = formula;
+  const [removal, setRemoval] = useState<{ before: Draft; after: Draft } | null>(null);
   const insert = (): void => {
     const longer = insertLine(draft);
     if (longer) change(() => longer);
     else toast({ text: t.formula.full, danger: true });
   };
   const remove = (): void => {
-    const shorter = removeLine(draft);
-    change(() => shorter);
-    // Once anything else has been corrected, going back would lose that.
-    const undo = (): void =>
-      change((now) => (now.lines === shorter.lines ? selectLine(draft, null) : now));
-    toast({ text: t.formula.removed, undo });
+    const after = removeLine(draft);
+    change(() => after);
+    setRemoval({ before: draft, after });
+    announce(t.formula.removed);
   };
+  if (removal?.after === draft) {
+    return <TextAction label={t.common.undo} onPress={() => change(() => removal.before)} />;
+  }
+  if (draft.selected === null) {
+    return (
+      <Text maxFontSizeMultiplier={1.3} className="px-2 text-sm font-semibold text-muted">
+        {label}
+      </Text>
+    );
+  }
   return (
     <>
       <TextAction label={t.formula.insert} onPress={insert} />
@@ -53,7 +63,6 @@ export function FormulaEditor({ formula, storedResult, label }: Props): ReactEle
   const t = useText();
   const { width } = useWindowSize();
   const { draft, change, notation, outcome, isCorrected } = formula;
-  const isEditing = draft.selected !== null;
   const worked = isFault(outcome) ? "E" : notation.show(plain(outcome.value));
   const result = isCorrected ? worked : (storedResult ?? worked);
   const fault = isFault(outcome) ? t.calculator.faults[outcome] : null;
@@ -76,13 +85,7 @@ export function FormulaEditor({ formula, storedResult, label }: Props): ReactEle
         ) : null}
       </View>
       <View className="min-h-12 flex-row items-center border-t border-line bg-card pl-1 pr-3">
-        {isEditing ? (
-          <LineActions formula={formula} />
-        ) : (
-          <Text maxFontSizeMultiplier={1.3} className="px-2 text-sm font-semibold text-muted">
-            {label}
-          </Text>
-        )}
+        <LineActions formula={formula} label={label} />
         <FitText
           testID="formula-result"
           width={width - 160}
@@ -92,7 +95,7 @@ export function FormulaEditor({ formula, storedResult, label }: Props): ReactEle
           {result}
         </FitText>
       </View>
-      {isEditing && <LineKeypad change={change} notation={notation} />}
+      {draft.selected !== null && <LineKeypad change={change} notation={notation} />}
     </TouchSurface>
   );
 }
