@@ -1,10 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { CalculatorDisplay } from "@/components/calculator/CalculatorDisplay";
 import { CalculatorKeypad } from "@/components/calculator/CalculatorKeypad";
 import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { Page } from "@/components/shell/Page";
+import { useWhileFocused } from "@/components/shell/useWhileFocused";
 import { leaveCalculator } from "@/state/calculator";
 
 import { navigator } from "./routes";
@@ -18,7 +18,7 @@ function whileFocused(): () => void {
 }
 
 export function CalculatorScreen(): ReactElement {
-  useFocusEffect(whileFocused);
+  useWhileFocused(whileFocused);
   return (
     <TouchSurface>
       <Page isTab hasKeypad>

@@ -25,8 +25,8 @@ function rows(figures: readonly Figure[]): ReactElement[] {
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const t = useText();
   const view = usePeriodOf(route.params.personId);
-  const isIncomplete = useStorageHealth(
-    ({ unreadable }) => unreadable.includes("entries") || unreadable.includes("holidays"),
+  const isIncomplete = useStorageHealth(({ unreadable }) =>
+    unreadable.some((name) => name === "people" || name === "entries" || name === "holidays"),
   );
   if (!view) return <Page title={t.summary.title} />;
 

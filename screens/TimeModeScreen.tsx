@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Segmented } from "@/components/base/Segmented";
 import { Page } from "@/components/shell/Page";
+import { StorageMark } from "@/components/shell/StorageMark";
 import { ShiftPane } from "@/components/time/ShiftPane";
 import { TimePane } from "@/components/time/TimePane";
 import { useText } from "@/locales/TextProvider";
@@ -13,7 +14,7 @@ export function TimeModeScreen(): ReactElement {
   const t = useText();
   const [pane, setPane] = useState<(typeof PANES)[number]>("keypad");
   return (
-    <Page hasKeypad title={t.screens.TimeMode}>
+    <Page hasKeypad title={t.screens.TimeMode} action={<StorageMark width={96} />}>
       <View className="px-4 pb-2">
         <Segmented
           label={t.screens.TimeMode}

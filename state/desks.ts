@@ -2,7 +2,9 @@ import { type DeskName, loadDesk, saveDesk } from "@/data/desk";
 import { deviceStorage } from "@/data/storage/asyncStorage";
 
 import { useCalculator } from "./calculator";
+import { writeNow } from "./database";
 import { useOpenRow } from "./historyLog";
+import { reportDeskUnsaved } from "./storageHealth";
 import { useTimeCalculator } from "./timeMode";
 
 /** Long enough for the key's frame to be drawn first, and for one write to serve a run of keys. */
@@ -14,16 +16,27 @@ const STORES = { calculator: useCalculator, time: useTimeCalculator };
 const behind = new Set<DeskName>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function writeDesksNow(): void {
+async function write(name: DeskName): Promise<boolean> {
+  behind.delete(name);
+  const row = name === "calculator" ? useOpenRow.getState().row : null;
+  try {
+    await saveDesk(deviceStorage, name, { state: STORES[name].getState(), row });
+    return true;
+  } catch {
+    behind.add(name);
+    return false;
+  }
+}
+
+async function writeDesks(): Promise<void> {
   clearTimeout(timer);
   timer = undefined;
-  for (const name of [...behind]) {
-    behind.delete(name);
-    const row = name === "calculator" ? useOpenRow.getState().row : null;
-    saveDesk(deviceStorage, name, { state: STORES[name].getState(), row }).catch(() => {
-      behind.add(name);
-    });
-  }
+  reportDeskUnsaved((await Promise.all([...behind].map(write))).includes(false));
+}
+
+/** Writes at once whatever is held only in memory, records included. */
+export async function writeEverything(): Promise<void> {
+  await Promise.all([writeDesks(), writeNow()]);
 }
 
 async function restore(name: DeskName): Promise<void> {
@@ -42,12 +55,12 @@ export function keepDesks(): void {
   for (const name of ["calculator", "time"] as const) {
     STORES[name].subscribe(() => {
       behind.add(name);
-      timer ??= setTimeout(writeDesksNow, WRITE_DELAY_MS);
+      timer ??= setTimeout(writeDesks, WRITE_DELAY_MS);
     });
   }
   // At once, so that no restart finds an edited row still open to the keypad.
   useOpenRow.subscribe(({ row }) => {
     behind.add("calculator");
-    if (!row) writeDesksNow();
+    if (!row) void writeDesks();
   });
 }

@@ -7,7 +7,7 @@ import { StorageMark } from "@/components/shell/StorageMark";
 import { useText } from "@/locales/TextProvider";
 import { offeredRates } from "@/rules/tax/tax";
 import { chooseRate, useCalculator } from "@/state/calculator";
-import { useSettings } from "@/state/settings";
+import { useSettings, useSettingsGuessed } from "@/state/settings";
 import { useStorageHealth } from "@/state/storageHealth";
 
 import { Indicators } from "./Indicators";
@@ -20,9 +20,8 @@ export function DisplayHeader(): ReactElement {
   const { width } = useDisplaySizes();
   const rate = useCalculator((state) => state.rate);
   const rates = offeredRates(useSettings((settings) => settings.extraRate));
-  const isMarked = useStorageHealth(
-    ({ unsaved, unreadable }) => unsaved || unreadable.includes("settings"),
-  );
+  const isGuessed = useSettingsGuessed((guessed) => guessed);
+  const isMarked = useStorageHealth((health) => health.unsaved) || isGuessed;
   const switchWidth = rates.length > 2 ? 135 : 112;
   return (
     <View className="flex-row items-center gap-1">

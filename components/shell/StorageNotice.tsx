@@ -1,4 +1,3 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
@@ -10,10 +9,11 @@ import { toast } from "@/components/base/Toast";
 import type { StorageHealth } from "@/data/storage/storage";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
-import { writeNow } from "@/state/database";
+import { writeEverything } from "@/state/desks";
 import { useStorageHealth } from "@/state/storageHealth";
 
 import { collectionNames } from "./collectionNames";
+import { useWhileFocused } from "./useWhileFocused";
 
 function healthMessage({ unsaved, unreadable }: StorageHealth, t: Catalogue): Message | null {
   if (unsaved) return { text: t.storage.unsaved, cause: t.storage.freeStorage, danger: true };
@@ -48,12 +48,12 @@ function toastUnlessNoticed(health: StorageHealth, t: Catalogue): void {
 
 function Report({ message, health }: { message: Message; health: StorageHealth }): ReactElement {
   const t = useText();
-  useFocusEffect(takeOverFromToast);
+  useWhileFocused(takeOverFromToast);
   return (
     <View testID="storage-notice" className="px-4 pb-2">
       <Notice {...message}>
         {health.unsaved ? (
-          <Button look="plain" label={t.storage.retry} onPress={writeNow} />
+          <Button look="plain" label={t.storage.retry} onPress={writeEverything} />
         ) : (
           <Button
             look="plain"

@@ -3,8 +3,7 @@ import { AppState } from "react-native";
 
 import { checkAccess } from "@/state/access";
 import { leaveCalculator } from "@/state/calculator";
-import { writeNow } from "@/state/database";
-import { writeDesksNow } from "@/state/desks";
+import { writeEverything } from "@/state/desks";
 import { watchStore } from "@/state/purchase";
 
 const MINUTE = 60_000;
@@ -17,8 +16,7 @@ export function useUpkeep(): void {
     const subscription = AppState.addEventListener("change", () => {
       checkAccess();
       leaveCalculator();
-      writeDesksNow();
-      void writeNow();
+      void writeEverything();
     });
     return () => {
       clearInterval(timer);

@@ -91,3 +91,16 @@ test("a hand-made row that cannot be recalculated shows its result and can be se
   await app.tap("Use result");
   expect(app.text("display-value")).toBe("64");
 });
+
+test("an open sum that cannot be stored is marked, and is stored with the next key", async () => {
+  const first = await launch();
+  first.store.fails = (call) => call === "set";
+  await first.keys("12 + 3");
+  expect(first.shows("Not saved")).toBe(true);
+  first.store.fails = () => false;
+  await first.keys("0");
+  expect(first.shows("Not saved")).toBe(false);
+  const app = await launch({ store: first.store });
+  await app.keys("=");
+  expect(app.text("display-value")).toBe("42");
+});
