@@ -82,11 +82,3 @@ export function otherTaxFigure({
   if (step.shows === "amount") return { name: "tax", value: plain(split.tax) };
   return { name: step.key, value: plain(step.key === "tax-in" ? split.inclusive : split.preTax) };
 }
-
-export function recalculate(
-  item: HistoryItem,
-  edits: Record<number, string>,
-): { value: Calculated } {
-  const tokens = item.tokens.map((token, at) => (edits[at] ? num(edits[at]) : token));
-  return { value: workOut(formulaOfRow({ ...item, tokens }), notationOf(item.mode)) as Calculated };
-}

@@ -6,7 +6,7 @@ import { openDatabase, tidyUp } from "@/data/database";
 import { loadEntries, removeEntry, saveEntry } from "@/data/entries";
 import { removeHistory } from "@/data/history";
 import { loadSettings } from "@/data/settings";
-import { recalculate } from "@/rules/history";
+import { formulaOfRow, notationOf, workOut } from "@/rules/history";
 import { unknownPerson } from "@/rules/work/person";
 
 import dump from "../fixtures/storage-v1.json";
@@ -38,7 +38,7 @@ test("version 1 storage opens whole, with its purchase", async () => {
 
 test("version 1 formulas recalculate to their stored results", () => {
   const results = records.history.map(
-    (row) => recalculate(row, { 0: row.tokens[0].value }).value.result,
+    (row) => workOut(formulaOfRow(row), notationOf(row.mode)).result,
   );
   expect(results).toEqual(["1100", "1181.7", "90", "16.25"]);
 });
