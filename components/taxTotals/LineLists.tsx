@@ -30,7 +30,12 @@ function Column({ list, lines, depth, width }: ColumnProps): ReactElement {
   const newest = places.slice(-depth).reverse();
   return (
     <View className="flex-1">
-      <View role="heading" style={{ height: TITLE_HEIGHT }} className="justify-center px-1">
+      <View
+        accessible
+        role="heading"
+        style={{ height: TITLE_HEIGHT }}
+        className="justify-center px-1"
+      >
         <FitText width={width - 8} size={13} className="font-semibold text-muted">
           {t.taxTotals.list(name, places.length)}
         </FitText>
