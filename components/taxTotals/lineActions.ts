@@ -1,5 +1,6 @@
 import { announce } from "@/components/base/announce";
 import { confirm } from "@/components/base/ask";
+import { dismissOverlay } from "@/components/base/Overlay";
 import { toast } from "@/components/base/Toast";
 import type { Catalogue } from "@/locales/en";
 import { formatNumber } from "@/rules/number/format";
@@ -29,7 +30,13 @@ function refuse(refusal: LineRefusal, { taxTotals }: Catalogue): void {
 }
 
 function offerUndo(text: string, undo: Undo | null, t: Catalogue): void {
-  if (undo) toast({ text, undo: () => undo() || refuse("full", t) });
+  if (!undo) return;
+  const takeBack = (): void => {
+    // The toast lies over sheets, whose figures would no longer be the receipt's.
+    dismissOverlay();
+    if (!undo()) refuse("full", t);
+  };
+  toast({ text, undo: takeBack });
 }
 
 export function enterAt(rate: TaxRate, t: Catalogue): void {

@@ -42,7 +42,7 @@ export const tax: typeof english = {
     rounding: "端数処理",
     roundings: { down: "切り捨て", nearest: "四捨五入", up: "切り上げ" },
     roundingHint:
-      "税込キーでは税額を、税抜キーでは税抜金額を端数処理します。インボイス方式の税額と、原価・売価の計算にも使います。",
+      "税込キーとインボイス方式では税額を、税抜キーでは税抜金額を端数処理します。原価・売価にも使います。",
     defaultRate: "起動時の税率",
     extraRate: "追加の税率",
     noExtraRate: "なし",

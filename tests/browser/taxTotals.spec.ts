@@ -107,7 +107,9 @@ test.describe("correcting a line", () => {
     await app.keys("* 3");
     await app.tap("Done");
     await expect(linesAt(app, 8)).toContainText(["300#3", "600#2 excl. 200×3", "100#1"]);
+    await app.id("tax-totals").tap();
     await app.tap("Undo");
+    await expect(app.page.getByRole("dialog")).toHaveCount(0);
     await expect(row(app, "grand")).toHaveText(["600", "48", "648"]);
   });
 
