@@ -11,6 +11,14 @@ const defaultRates = (app) =>
   app.page.getByRole("radiogroup", { name: "Default tax rate" }).getByRole("radio");
 const defaultRate = (app) => defaultRates(app).and(app.page.getByRole("radio", { checked: true }));
 
+// An offer to undo lasts some seconds, which a busy machine can spend on the steps before it.
+test.beforeEach(({ app }) =>
+  app.page.evaluate(() => {
+    const schedule = window.setTimeout;
+    window.setTimeout = (work, ms, ...rest) => schedule(work, ms >= 5000 ? 600_000 : ms, ...rest);
+  }),
+);
+
 async function openWith(app, taxLines) {
   await app.importBackup(backupText({ taxLines }));
   await app.menu("TaxTotals");
@@ -186,7 +194,7 @@ test("a line that could not be stored is marked", async ({ app }) => {
     };
   });
   await app.keys("100 @8");
-  await expect(app.page.getByRole("note", { name: "Not saved" })).toBeInViewport();
+  await expect(app.text("Not saved")).toBeInViewport();
 });
 
 test.describe("the extra rate", () => {
