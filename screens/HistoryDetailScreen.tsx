@@ -9,7 +9,7 @@ import { Notice } from "@/components/base/Notice";
 import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { DeleteAction } from "@/components/form/DeleteAction";
-import { ReadField } from "@/components/form/ReadField";
+import { CheckedField } from "@/components/form/CheckedField";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { FormulaEditor } from "@/components/formula/FormulaEditor";
 import { useFormulaDraft } from "@/components/formula/useFormulaDraft";
@@ -93,7 +93,7 @@ export function HistoryDetailScreen({ route }: ScreenProps<"HistoryDetail">): Re
         <View className="gap-2 px-4 pb-3">
           {locked && <Notice text={t.history.readOnly} />}
           <Group>
-            <ReadField
+            <CheckedField
               multiline
               style={{ maxHeight: 88 }}
               label={t.history.note}

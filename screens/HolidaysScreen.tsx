@@ -10,7 +10,7 @@ import { toast } from "@/components/base/Toast";
 import { DateField } from "@/components/dates/DateField";
 import { fullDayText } from "@/components/dates/dateText";
 import { bindField } from "@/components/form/bindField";
-import { ReadField } from "@/components/form/ReadField";
+import { CheckedField } from "@/components/form/CheckedField";
 import { useForm } from "@/components/form/useForm";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
@@ -57,7 +57,7 @@ export function HolidaysScreen(): ReactElement {
       <Form buttons={<Button grow label={t.common.add} onPress={add} />}>
         <Group caption={t.holidays.hint}>
           <DateField {...bindField(form, "date")} />
-          <ReadField
+          <CheckedField
             label={t.holidays.label}
             placeholder={t.common.optional}
             {...bindField(form, "label")}

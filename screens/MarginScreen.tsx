@@ -7,7 +7,7 @@ import { ValueRow } from "@/components/base/Rows";
 import { Segmented } from "@/components/base/Segmented";
 import { TextAction } from "@/components/base/TextAction";
 import { useAnnounceOnPause } from "@/components/base/typingPause";
-import { NumberField, SIGNED_KEYBOARD } from "@/components/form/ReadField";
+import { NumberField, SIGNED_KEYBOARD } from "@/components/form/CheckedField";
 import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
 import { MARGIN_FIELDS, MARGIN_MODES, type MarginField, solveMargin } from "@/rules/margin";

@@ -11,7 +11,7 @@ import { toast } from "@/components/base/Toast";
 import { useSingleTap } from "@/components/base/useSingleTap";
 import { bindField } from "@/components/form/bindField";
 import { DeleteAction } from "@/components/form/DeleteAction";
-import { NumberField, ReadField } from "@/components/form/ReadField";
+import { NumberField, CheckedField } from "@/components/form/CheckedField";
 import { useForm } from "@/components/form/useForm";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { Page } from "@/components/shell/Page";
@@ -55,7 +55,7 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
       >
         {locked && <Notice text={t.entries.readOnly} />}
         <Group>
-          <ReadField label={t.people.name} autoFocus={!person} {...bindField(form, "name")} />
+          <CheckedField label={t.people.name} autoFocus={!person} {...bindField(form, "name")} />
           <ControlRow label={t.people.closingDay}>
             <Segmented
               label={t.people.closingDay}

@@ -5,7 +5,7 @@ import { Group } from "@/components/base/Group";
 import { ValueRow } from "@/components/base/Rows";
 import { useAnnounceOnPause } from "@/components/base/typingPause";
 import { bindField } from "@/components/form/bindField";
-import { NumberField } from "@/components/form/ReadField";
+import { NumberField } from "@/components/form/CheckedField";
 import { useText } from "@/locales/TextProvider";
 import { readSlope } from "@/rules/conversion";
 import { typeSlope, useConversion } from "@/state/conversion";

@@ -8,7 +8,7 @@ import { showOverlay } from "@/components/base/Overlay";
 import { Sheet } from "@/components/base/Sheet";
 import { Tap } from "@/components/base/Tap";
 import { useAnnounceOnPause } from "@/components/base/typingPause";
-import { NumberField } from "@/components/form/ReadField";
+import { NumberField } from "@/components/form/CheckedField";
 import { useText } from "@/locales/TextProvider";
 import { convert, type Dimension, readQuantity, type Unit, UNITS } from "@/rules/conversion";
 import { andThen, problemOf } from "@/rules/input/reading";

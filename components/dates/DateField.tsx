@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/base/IconButton";
 import { showOverlay } from "@/components/base/Overlay";
 import { FormattedField } from "@/components/form/FormattedField";
-import { type ReadFieldProps, SIGNED_KEYBOARD } from "@/components/form/ReadField";
+import { type CheckedFieldProps, SIGNED_KEYBOARD } from "@/components/form/CheckedField";
 import { useText } from "@/locales/TextProvider";
 import { readDate } from "@/rules/input/date";
 
@@ -11,7 +11,7 @@ import { CalendarSheet } from "./CalendarSheet";
 import { dayText, today } from "./dateText";
 
 /** A date that is typed or picked, with its weekday beside it. */
-export function DateField(field: Omit<ReadFieldProps, "label">): ReactElement {
+export function DateField(field: Omit<CheckedFieldProps, "label">): ReactElement {
   const t = useText();
   const date = readDate(field.value);
   const pick = (): void =>

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { TYPING_PAUSE_MS } from "@/components/base/typingPause";
 
-import { ReadField, type ReadFieldProps } from "./ReadField";
+import { CheckedField, type CheckedFieldProps } from "./CheckedField";
 
-export interface FormattedFieldProps extends ReadFieldProps {
+export interface FormattedFieldProps extends CheckedFieldProps {
   /** The text in its usual form, where it can be read. */
   formatted?: string;
 }
@@ -29,7 +29,7 @@ export function FormattedField({
     return () => clearTimeout(timer);
   }, [phase, value]);
   return (
-    <ReadField
+    <CheckedField
       {...field}
       value={phase === "left" ? (formatted ?? value) : value}
       problem={phase !== "typing" || field.submitted ? problem : undefined}

@@ -6,7 +6,7 @@ import { useText } from "@/locales/TextProvider";
 import { afterEditOfGrouped } from "@/rules/input/number";
 import type { Problem } from "@/rules/input/reading";
 
-export interface ReadFieldProps extends Omit<FieldProps, "error"> {
+export interface CheckedFieldProps extends Omit<FieldProps, "error"> {
   value: string;
   onChangeText: (text: string) => void;
   problem?: Problem;
@@ -15,7 +15,7 @@ export interface ReadFieldProps extends Omit<FieldProps, "error"> {
 }
 
 /** A field that names what its reader refused. */
-export function ReadField({ problem, submitted, ...field }: ReadFieldProps): ReactElement {
+export function CheckedField({ problem, submitted, ...field }: CheckedFieldProps): ReactElement {
   const t = useText();
   const shows = problem && (submitted || problem !== "missing");
   return <Field {...field} error={shows ? t.problems[problem] : undefined} />;
@@ -24,13 +24,13 @@ export function ReadField({ problem, submitted, ...field }: ReadFieldProps): Rea
 /** iOS has a minus sign only on its punctuation keyboard. */
 export const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
-export function NumberField({ onChangeText, ...field }: ReadFieldProps): ReactElement {
+export function NumberField({ onChangeText, ...field }: CheckedFieldProps): ReactElement {
   const typed = useRef<string | null>(null);
   const change = (text: string): void => {
     typed.current = field.value === typed.current ? text : afterEditOfGrouped(field.value, text);
     onChangeText(typed.current);
   };
   return (
-    <ReadField keyboardType="decimal-pad" selectTextOnFocus onChangeText={change} {...field} />
+    <CheckedField keyboardType="decimal-pad" selectTextOnFocus onChangeText={change} {...field} />
   );
 }
