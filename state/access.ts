@@ -3,7 +3,7 @@ import { shallow } from "zustand/shallow";
 
 import { type Access, accessAt, type Feature, isLocked } from "@/rules/trial";
 
-import { useSettings } from "./settings";
+import { useSettings, useSettingsGuessed } from "./settings";
 
 /** Until the stored settings are read, `firstLaunch` holds the time of this launch. */
 const THIS_LAUNCH = useSettings.getInitialState().firstLaunch;
@@ -45,5 +45,6 @@ export function useOwned(): boolean {
 export function useNewTrialDays(): number | null {
   const isFirstLaunch = useSettings(({ firstLaunch }) => firstLaunch >= THIS_LAUNCH);
   const days = useAccess(({ access }) => (access.kind === "trial" ? access.daysLeft : null));
-  return isFirstLaunch ? days : null;
+  const isGuessed = useSettingsGuessed((guessed) => guessed);
+  return isFirstLaunch && !isGuessed ? days : null;
 }

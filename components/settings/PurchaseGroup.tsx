@@ -1,12 +1,13 @@
-import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Group } from "@/components/base/Group";
 import { ControlRow } from "@/components/base/Rows";
 import { PurchaseButtons } from "@/components/purchase/PurchaseButtons";
+import { useWhileFocused } from "@/components/shell/useWhileFocused";
 import { useText } from "@/locales/TextProvider";
 import { useAccess } from "@/state/access";
 import { refreshPrice } from "@/state/purchase";
+import { useSettingsGuessed } from "@/state/settings";
 
 function askPrice(): void {
   void refreshPrice();
@@ -15,7 +16,8 @@ function askPrice(): void {
 export function PurchaseGroup(): ReactElement {
   const t = useText();
   const access = useAccess((state) => state.access);
-  useFocusEffect(askPrice);
+  const isGuessed = useSettingsGuessed((guessed) => guessed);
+  useWhileFocused(askPrice);
   const owned = access.kind === "purchased";
   const status =
     access.kind === "trial"
@@ -23,7 +25,9 @@ export function PurchaseGroup(): ReactElement {
       : t.purchase[owned ? "owned" : "expired"];
   return (
     <Group title={t.purchase.section} caption={owned ? undefined : t.purchase.afterTrial}>
-      <ControlRow label={status}>
+      <ControlRow
+        label={isGuessed && !owned ? t.storage.unreadable(t.storage.collections.settings) : status}
+      >
         <PurchaseButtons />
       </ControlRow>
     </Group>

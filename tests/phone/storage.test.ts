@@ -131,3 +131,12 @@ test("after the trial, no paid write reaches storage, whoever asks for it", asyn
   expect(results).toEqual(Array(8).fill(false));
   expect(await afterRestart(store)).toEqual(before);
 });
+
+test("settings that cannot be read are not announced as a new trial", async () => {
+  const store = await storeWith();
+  store.fails = (call, key) => call === "get" && key.includes("/settings/");
+  const app = await launch({ store });
+  expect(app.screen.queryByTestId("trial-notice")).toBeNull();
+  await app.tab("Settings");
+  expect(app.shows(/days left/)).toBe(false);
+});
