@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { DoubleTapShield } from "@/components/base/DoubleTapShield";
 import { KeyboardRoot } from "@/components/base/keyboard";
 import { OverlayHost } from "@/components/base/Overlay";
-import { ToastHost } from "@/components/base/Toast";
+import { ToastHost, withdrawUndo } from "@/components/base/Toast";
 import { usePurchaseOffer } from "@/components/purchase/usePurchaseOffer";
 import { useStorageToast } from "@/components/shell/StorageNotice";
 import { useUpkeep } from "@/components/shell/useUpkeep";
@@ -21,6 +21,11 @@ import { navigator, open } from "./routes";
 
 function openTaxTotals(): void {
   open("TaxTotals");
+}
+
+function changeScreen(): void {
+  checkAccess();
+  withdrawUndo();
 }
 
 /** What runs beside every screen. */
@@ -47,7 +52,7 @@ export function App(): ReactElement | null {
                 theme={theme}
                 documentTitle={{ enabled: false }}
                 onReady={SplashScreen.hide}
-                onStateChange={checkAccess}
+                onStateChange={changeScreen}
               >
                 <Navigator />
               </NavigationContainer>

@@ -13,10 +13,19 @@ interface ToastMessage extends Message {
   undo?: () => void;
 }
 
+let offersUndo = false;
+
 /** A passing message at the top. A failure, or an offer to undo, stays long enough to be used. */
 export function toast(message: ToastMessage): void {
   const visibilityTime = message.danger || message.undo ? 8000 : 2000;
+  offersUndo = message.undo !== undefined;
   Toast.show({ type: "notice", props: message, visibilityTime });
+}
+
+/** An offer to undo belongs to the screen that made it. */
+export function withdrawUndo(): void {
+  if (offersUndo) Toast.hide();
+  offersUndo = false;
 }
 
 /** Touches go through all of it but Undo, so it never swallows a key or the back button. */
