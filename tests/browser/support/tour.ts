@@ -28,6 +28,7 @@ function sample(names) {
 export async function tour(app, stop) {
   const { t, page } = app;
   const closeSheet = () => page.keyboard.press("Escape");
+  await stop("first-launch");
   await app.tab("History");
   await stop("history-empty");
   await app.tab("WorkRecords");
@@ -41,8 +42,17 @@ export async function tour(app, stop) {
   );
   await app.restart();
 
-  await app.keys("500 M+ 1 + 1 = 98 00 0 * 12 in");
+  await app.keys("980 * 3 M+ 1250 * 12 M+ 4800 + 12600 + 3980 + 7 00 + 215 00 + 880 in");
   await stop("calculator");
+  await app.id("display-count").tap();
+  await app.retype(3, "3890");
+  await stop("formula");
+  await app.tap(t.formula.done);
+  await app.keys("in");
+  await stop("calculator-tax");
+  await app.id("display-value").tap();
+  await stop("number-menu");
+  await closeSheet();
   await app.keys("* 123456789012 K 0 - 999999999999 =");
   await stop("calculator-longest");
   await app.keys("8 / 0 =");
@@ -55,6 +65,12 @@ export async function tour(app, stop) {
   await stop("tax-totals-empty");
   await app.keys("198 @8 198 @8 218 @8 131 @8 131 @8 2480 @10 +/- 1 00 @10 12 00");
   await stop("tax-totals");
+  await app.id("line-8").first().getByRole("button").first().tap();
+  await stop("tax-totals-correction");
+  await app.tap(t.common.cancel);
+  await app.id("tax-totals").tap();
+  await stop("tax-totals-figures");
+  await closeSheet();
   await app.keys("C 999999999999 @10 999999999999");
   await stop("tax-totals-longest");
   await app.back();
@@ -88,6 +104,11 @@ export async function tour(app, stop) {
 
   await app.tab("History");
   await stop("history");
+  await app.tap(t.common.clear);
+  await stop("history-clear");
+  await closeSheet();
+  await app.radio(t.history.filters.starred).tap();
+  await stop("history-starred");
   await app.text("1,000 × 1.1").tap();
   await stop("history-detail");
   await app.back();
@@ -109,6 +130,9 @@ export async function tour(app, stop) {
   await app.tap(t.summary.title);
   await stop("summary");
   await app.back();
+  await app.id("entry-row").first().tap();
+  await stop("work-entry-correct");
+  await app.back();
   await app.tap(t.entries.add);
   await app.fill({ [t.time.clockIn]: "900", [t.time.clockOut]: "18" });
   await app.save();
@@ -128,6 +152,13 @@ export async function tour(app, stop) {
   await app.tap(t.holidays.title);
   await stop("holidays");
   await app.back();
+  await app.tap(t.privacy.title);
+  await stop("privacy");
+  await closeSheet();
+  await app.pick(backupText({ lacks: ["entries"] }));
+  await page.getByRole("dialog").waitFor();
+  await stop("import");
+  await closeSheet();
   await app.pick("{");
   await app.tap(t.purchase.purchase);
   await app.text(t.purchase.afterTrial).scrollIntoViewIfNeeded();
