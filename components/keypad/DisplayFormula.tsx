@@ -73,7 +73,8 @@ export function DisplayFormula(props: Props): ReactElement {
   const [lines, setLines] = useState(4);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void =>
     setLines(Math.max(1, Math.floor(nativeEvent.layout.height / lineHeight)));
-  const style = { ...TABULAR, fontSize: line, lineHeight };
+  // An empty formula keeps its line, so that its first operator moves nothing above it.
+  const style = { ...TABULAR, fontSize: line, lineHeight, minHeight: lineHeight };
   return (
     <View onLayout={measure} style={{ minHeight: lineHeight }} className="grow">
       <View

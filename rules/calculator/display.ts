@@ -28,8 +28,8 @@ export function shownTape({ tape, madeConstant }: Calculation): Tape | null {
 
 /** How many numbers the formula holds, the entry included. */
 export function numberCount(state: Calculation): number {
-  const tape = shownTape(state);
-  return tape ? tape.numbers + (state.entry?.text ? 1 : 0) : 0;
+  if (shownTape(state) !== state.tape) return 0;
+  return (state.tape?.numbers ?? 0) + (state.entry?.text ? 1 : 0);
 }
 
 function shownTaxed(state: Calculation): Tape["chain"]["taxed"] {

@@ -138,6 +138,7 @@ test.each([
   ["2 + 3 = GT * 2 =", ["2 + 3 = 5", "GT 5 × 2 ="], 2],
   ["0 - 5 = * 2 +", ["0 − 5 = −5", "−5 × 2 +"], 2],
   ["* 1.3 K", [""], 0],
+  ["12", [""], 1],
 ])("%s reads as the tape %j", (keys, lines, count) => {
   const { state } = play(keys);
   const earlier = state.earlier.map((done) => earlierText(done, TAX_WORDS, AMOUNTS));
