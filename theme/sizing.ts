@@ -11,16 +11,20 @@ export const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 export interface WindowSize {
   width: number;
   height: number;
+  /** A short screen gives up its margins, so that what it shows fits above the keys. */
+  isShort: boolean;
   /** The user's text size, as far as the keypad screens can follow it. */
   textScale: number;
 }
 
 export function useWindowSize(): WindowSize {
   const { width, height, fontScale } = useWindowDimensions();
-  const tablet = width >= 600 && height >= 700 ? 1.3 : 1;
+  const isShort = height < 700;
+  const tablet = width >= 600 && !isShort ? 1.3 : 1;
   return {
     width: Math.min(width, MAX_CONTENT_WIDTH),
     height,
+    isShort,
     textScale: Math.min(fontScale, 1.35) * tablet,
   };
 }

@@ -10,8 +10,6 @@ import { useSettings } from "@/state/settings";
 import { chooseInclusive, draftOf, useTaxTotals } from "@/state/taxTotals";
 import { useWindowSize } from "@/theme/sizing";
 
-import { useIsShort } from "./layout";
-
 const BASES = ["exclusive", "inclusive"] as const;
 
 function productText(entry: AmountEntry): string {
@@ -47,8 +45,7 @@ function TypedAmount({ width }: { width: number }): ReactElement {
 /** The line being keyed: whether it includes tax, and its amount. */
 export function AmountBar(): ReactElement {
   const t = useText();
-  const { width } = useWindowSize();
-  const isShort = useIsShort();
+  const { width, isShort } = useWindowSize();
   const stored = useSettings((settings) => settings.linesInclusive);
   const chosen = useTaxTotals((state) => draftOf(state).inclusive);
   const switchWidth = Math.min(width * 0.6, 280);

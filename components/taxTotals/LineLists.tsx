@@ -8,8 +8,8 @@ import type { TaxLine } from "@/rules/tax/totals";
 import { useSettings } from "@/state/settings";
 import { MIN_TARGET, useWindowSize } from "@/theme/sizing";
 
-import { useGutter } from "./layout";
 import { LineCard } from "./LineCard";
+import { useGutter } from "./useGutter";
 
 const GAP = 8;
 const ROW_HEIGHT = MIN_TARGET + GAP;

@@ -6,11 +6,12 @@ import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { type TaxLine, totalTaxLines } from "@/rules/tax/totals";
 import { useSettings } from "@/state/settings";
+import { useWindowSize } from "@/theme/sizing";
 
-import { useGutter, useIsShort } from "./layout";
 import { LineLists } from "./LineLists";
 import { TotalsSheet } from "./TotalsSheet";
 import { TotalsTable } from "./TotalsTable";
+import { useGutter } from "./useGutter";
 
 interface Props {
   lines: readonly TaxLine[];
@@ -22,7 +23,7 @@ interface Props {
 export function Receipt({ lines, onSent }: Props): ReactElement {
   const t = useText();
   const gutter = useGutter();
-  const isShort = useIsShort();
+  const { isShort } = useWindowSize();
   const rounding = useSettings((settings) => settings.rounding);
   const extraRate = useSettings((settings) => settings.extraRate);
   const totals = totalTaxLines(lines, rounding, extraRate);

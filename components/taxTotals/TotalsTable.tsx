@@ -8,8 +8,8 @@ import { formatNumber } from "@/rules/number/format";
 import type { ReceiptTotals, Total, Totals } from "@/rules/tax/totals";
 import { TABULAR, useWindowSize } from "@/theme/sizing";
 
-import { useGutter, useIsShort } from "./layout";
 import { fitTable, type TableFit } from "./tableFit";
+import { useGutter } from "./useGutter";
 
 const LABEL_WIDTH = 62;
 
@@ -25,7 +25,7 @@ interface RowProps {
 }
 
 function TotalsRow({ id, label, total, fit, isMain }: RowProps): ReactElement {
-  const isShort = useIsShort();
+  const { isShort } = useWindowSize();
   const { fontSize, columns } = fit;
   const ink = isMain ? "font-bold text-on-accent" : "text-ink";
   return (
@@ -62,7 +62,8 @@ function TotalsRow({ id, label, total, fit, isMain }: RowProps): ReactElement {
 /** Each rate's tax as an invoice prints it. */
 function InvoiceTaxes({ invoice }: { invoice: Totals }): ReactElement {
   const t = useText();
-  const look = `${useIsShort() ? "text-[11px] leading-[14px]" : "text-[13px] leading-5"} text-muted`;
+  const { isShort } = useWindowSize();
+  const look = `${isShort ? "text-[11px] leading-[14px]" : "text-[13px] leading-5"} text-muted`;
   return (
     <View className="flex-row flex-wrap justify-end gap-x-3 px-2 py-0.5">
       <Text maxFontSizeMultiplier={1.2} className={`grow ${look}`}>
@@ -83,9 +84,8 @@ function InvoiceTaxes({ invoice }: { invoice: Totals }): ReactElement {
 /** A row for each rate, the grand total, and the invoice's figures where they differ. */
 export function TotalsTable({ totals }: { totals: ReceiptTotals }): ReactElement {
   const t = useText();
-  const { width, textScale } = useWindowSize();
+  const { width, isShort, textScale } = useWindowSize();
   const gutter = useGutter();
-  const isShort = useIsShort();
   const { perLine, invoice } = totals;
   const fit = fitTable(
     [...perLine.byRate, perLine.grand, ...(invoice ? [invoice.grand] : [])],

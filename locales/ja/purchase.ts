@@ -13,7 +13,7 @@ export const purchase: typeof english = {
     features: [
       "GT・定数・メモリー",
       "税率別合計、原価・売価・粗利、\n時間計算、単位換算",
-      "履歴の修正とメモ",
+      "履歴の訂正とメモ",
       "勤務記録の追加と修正",
     ],
     afterTrial:

@@ -19,7 +19,7 @@ export const work: typeof english = {
     yenAnHour: "円",
     wageHint: "土日・祝日の時給が空欄なら、通常の時給を使います。祝日は設定で登録します。",
     deleteTitle: (name) => `「${name}」さんを\n削除しますか？`,
-    deleteMessage: (entries) => `勤務記録${entries}件も一緒に削除されます。元には戻せません。`,
+    deleteMessage: (entries) => `勤務記録${entries}件も一緒に削除されます。元に戻せません。`,
   },
   entries: {
     title: "勤務の入力",
