@@ -66,6 +66,17 @@ describe.each(["get", "keys"])("with 8% and rounding down stored, and %s failing
   });
 });
 
+test("Tax Totals is marked until all its lines can be read", async () => {
+  const store = await storeWith({ taxLines: [taxLine("t", { amount: 1980 })] });
+  store.fails = (call, key) => call === "get" && key.includes("/taxLines/");
+  const app = await launch({ store });
+  await app.menu("Tax Totals");
+  expect([app.shows("Incomplete"), app.text("total-grand-preTax")]).toEqual([true, "0"]);
+  store.fails = () => false;
+  await app.settle(3000);
+  expect([app.shows("Incomplete"), app.text("total-grand-preTax")]).toEqual([false, "1,980"]);
+});
+
 test("a failed save is said once where the notice shows", async () => {
   const app = await launch();
   const sayings = () => app.screen.queryAllByText(/Could not save to this device/).length;
