@@ -108,7 +108,8 @@ export async function launch({
   quit();
 
   const storage = {
-    getItem: store.get,
+    getItem: async (key) => (await store.get(key)) || null,
+    multiGet: async ([key]) => [[key, store.values.get(key) ?? null]],
     setItem: store.set,
     removeItem: store.remove,
     getAllKeys: store.keys,
