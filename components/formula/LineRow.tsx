@@ -5,7 +5,7 @@ import { FitText } from "@/components/base/FitText";
 import { Tap } from "@/components/base/Tap";
 import { useText } from "@/locales/TextProvider";
 import { KEY_SIGNS, OPERATOR_SIGNS, stepText } from "@/rules/calculator/formula";
-import type { Line } from "@/rules/calculator/lines";
+import { type Line, stepsOf } from "@/rules/calculator/lines";
 import { fitFontSize, MIN_TARGET, TABULAR, useWindowSize } from "@/theme/sizing";
 
 export const LINE_HEIGHT = MIN_TARGET;
@@ -81,7 +81,8 @@ export const LineRow = memo(function LineRow({
 }: Props): ReactElement {
   const t = useText();
   const columns = useColumns();
-  const { id, operator, number, steps } = line;
+  const { id, operator, number } = line;
+  const steps = stepsOf(line);
   const sign = operator ? OPERATOR_SIGNS[operator] : "";
   const marks = [
     ...(number?.recalled ? [KEY_SIGNS[number.recalled]] : []),

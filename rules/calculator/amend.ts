@@ -1,9 +1,9 @@
 import { Decimal, plain } from "../number/decimal";
 import { type Rounding, roundToYen } from "../number/rounding";
 import { shownNumber } from "./display";
-import { awaitsOperand, withWholeEntry } from "./operand";
+import { awaitsOperand, withoutBlank, withWholeEntry } from "./operand";
 import { isFull, movedOn } from "./press";
-import type { Calculator, Entry } from "./state";
+import { type Calculator, type Entry, isClosed } from "./state";
 
 function inPlace(state: Calculator, entry: Entry): Calculator {
   return withWholeEntry({ ...movedOn(state), fault: null, previous: null }, entry);
@@ -19,7 +19,7 @@ export type Amendment = (typeof AMENDMENTS)[number];
 
 /** Straight after an operator the number shown is the running total, which is not an operand. */
 export function canAmend(state: Calculator): boolean {
-  return !state.fault && !awaitsOperand(state);
+  return !state.fault && !awaitsOperand(withoutBlank(state));
 }
 
 /** Changes the sign of the number shown, or rounds it to the yen. */
@@ -28,5 +28,8 @@ export function amend(state: Calculator, amendment: Amendment, rounding: Roundin
   const { entry } = state;
   const shown = new Decimal(shownNumber(state));
   const text = plain(amendment === "sign" ? shown.negated() : roundToYen(shown, rounding));
-  return inPlace(state, { text, origin: entry && entry.origin !== "total" ? "given" : "total" });
+  const origin = entry && entry.origin !== "total" ? "given" : "total";
+  // A taxed amount is still taxed, so the next taxed item is added to it and does not tax it again.
+  const carriedTax = state.tape?.taxedBy ?? (isClosed(state) ? null : state.carriedTax);
+  return { ...inPlace(state, { text, origin }), carriedTax };
 }

@@ -1,13 +1,15 @@
 import { Decimal } from "../number/decimal";
 import { credit } from "./closing";
+import { pressConstant } from "./constant";
 import { shownNumber } from "./display";
 import { evaluate, type Fault, isFault } from "./evaluate";
+import { taxesItem } from "./formula";
 import { type Line, linesOf, tokensOfLines } from "./lines";
-import { entryToken, withoutBlank } from "./operand";
+import { entryToken, isFinished, withoutBlank } from "./operand";
 import { record } from "./row";
 import { type Calculator, type Entry, isClosed, type Step } from "./state";
 import { endsInOperator, extend, tokensOf } from "./tape";
-import type { Token } from "./tokens";
+import { op, type Token } from "./tokens";
 
 /** The formula in hand, with the entry as its last number and no operator left waiting. */
 export function formulaToCheck(state: Calculator): Token[] {
@@ -35,17 +37,28 @@ function entryFor(number: Token, before: Entry | null): Entry {
   return { text: number.value, origin: isTypable ? "typed" : "given", recalled: number.recalled };
 }
 
+/** The operator that waits after the corrected lines, if any. */
+function waitingAfter(state: Calculator, lines: readonly Line[]): Token[] {
+  const { tape, entry } = withoutBlank(state);
+  if (!entry && tape && endsInOperator(tape)) return [tape.token];
+  const entryId = linesOf(formulaToCheck(state)).length - 1;
+  if (entry && lines.some(({ id }) => id === entryId)) return [];
+  // A + shows the total and keeps the next digits off the last number, and = simply drops it.
+  const last = tokensOfLines(lines.slice(-1)).at(-1);
+  const wasItem = !entry && !isFinished(state);
+  return last?.type === "num" || (taxesItem(last) && !wasItem) ? [op("+")] : [];
+}
+
 function correctOpen(state: Calculator, lines: readonly Line[]): Calculator | Fault {
-  const { tape: old, entry } = withoutBlank(state);
-  const lastId = linesOf(formulaToCheck(state)).length - 1;
-  // With the entry's line removed, its operator waits again, so the next digits start a new number.
-  const waits = endsInOperator(old) && !(entry && lines.some(({ id }) => id === lastId));
-  const tokens = [...tokensOfLines(lines), ...(old && waits ? [old.token] : [])];
+  const tokens = [...tokensOfLines(lines), ...waitingAfter(state, lines)];
   const number = tokens.at(-1)?.type === "num" ? tokens.pop() : undefined;
   const tape = tokens.length > 0 ? extend(null, tokens) : null;
   if (isFault(tape)) return tape;
-  const madeConstant = state.madeConstant && endsInOperator(tape);
-  return { ...state, tape, madeConstant, entry: number ? entryFor(number, entry) : null };
+  const entry = number ? entryFor(number, withoutBlank(state).entry) : null;
+  const corrected = { ...state, tape, entry, madeConstant: false };
+  // A constant that this formula has just made follows it, unless its own line has gone.
+  const keepsOperand = tape?.chain.pending && (entry !== null || !withoutBlank(state).entry);
+  return state.madeConstant && keepsOperand ? pressConstant(corrected) : corrected;
 }
 
 /** Puts corrected lines in the place of the formula in hand. An open formula stays open. */
@@ -54,5 +67,9 @@ export function correct(before: Calculator, lines: readonly Line[]): Step | Faul
   const corrected = isClosed(state)
     ? correctClosed(state, tokensOfLines(lines))
     : correctOpen(state, lines);
-  return isFault(corrected) ? corrected : record(corrected);
+  if (isFault(corrected)) return corrected;
+  if (!isFinished(state) || isFinished(corrected)) return record(corrected);
+  // It has lost the step that finished it, but its row must still follow.
+  const tape = corrected.tape?.before ?? null;
+  return { state: corrected, row: record({ ...corrected, tape, closers: ["equals"] }).row };
 }

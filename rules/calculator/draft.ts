@@ -1,7 +1,7 @@
 import type { Problem } from "../input/reading";
 import { Decimal, plain } from "../number/decimal";
 import { typeKey, type TypingKey } from "../number/entry";
-import { type Line, linesOf, tokensOfLines } from "./lines";
+import { type Line, linesOf, stepsOf, tokensOfLines } from "./lines";
 import type { Notation } from "./notation";
 import { isOperatorKey, OPERATOR_KEYS, type OperatorKey } from "./state";
 import { MAX_TOKENS, num, readTaxStep, type TaxStep, taxToken, type Token } from "./tokens";
@@ -106,7 +106,7 @@ export function insertLine(draft: Draft): Draft | null {
   const above = selected === null ? undefined : lines[selected];
   if (selected === null || !above || problem || isBlank) return draft;
   const isTaxedItem = above.number && above.steps.every(({ value }) => readTaxStep(value));
-  const steps = isTaxedItem ? rescoped(above.steps, "item") : [];
+  const steps = isTaxedItem ? rescoped(stepsOf(above), "item") : [];
   const longer = splice(lines, selected + 1, 0, {
     id: nextId,
     operator: "+",
@@ -126,9 +126,10 @@ export function insertLine(draft: Draft): Draft | null {
 }
 
 /** A line that moves to the top loses its operator, and keeps a minus as its sign. */
-function asFirst({ id, operator, number, steps }: Line): Line {
+function asFirst(line: Line): Line {
+  const { id, operator, number } = line;
   const signed = number && operator === "-" ? num(negated(number.value)) : number;
-  return { id, operator: null, number: signed, steps: rescoped(steps, "total") };
+  return { id, operator: null, number: signed, steps: rescoped(stepsOf(line), "total") };
 }
 
 export function canRemoveLine({ lines, selected }: Draft): boolean {

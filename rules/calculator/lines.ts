@@ -33,9 +33,14 @@ export function linesOf(tokens: readonly Token[]): Line[] {
   return lines;
 }
 
-function tokensOfLine({ operator, number, steps }: Line): Token[] {
-  if (!number) return steps;
-  return operator ? [op(operator), number, ...steps] : [number, ...steps];
+/** The steps that count. A multiplier or divisor is no item, so it bears no tax of its own. */
+export function stepsOf({ operator, steps }: Line): Token[] {
+  return operator === "*" || operator === "/" ? steps.filter((step) => !taxesItem(step)) : steps;
+}
+
+function tokensOfLine(line: Line): Token[] {
+  const { operator, number } = line;
+  return [...(operator ? [op(operator)] : []), ...(number ? [number] : []), ...stepsOf(line)];
 }
 
 export function tokensOfLines(lines: readonly Line[]): Token[] {

@@ -172,6 +172,10 @@ test.each([
   ["100 + 30", "sign", "5 =", "105"],
   ["0", "sign", "=", "0"],
   ["198 - 15 %", "round", "in", "184"],
+  ["198 - 15 % in", "round", "+ 500 in =", "735"],
+  ["1000 in =", "sign", "+ 500 in =", "−550"],
+  ["1000 in = * 2 =", "sign", "+ 200 in =", "−2,200"],
+  ["1200 + 3800 * C", "sign", "+ 300 =", "5,300"],
   ["* 2 K 5", "sign", "M+ MR", "−10"],
   ["* 2 K 5 =", "sign", "M+ MR", "−10"],
 ])("after %s, %s and then %s, rounding down, give %s", (keys, amendment, later, display) => {

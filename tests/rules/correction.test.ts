@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { correct, formulaToCheck } from "@/rules/calculator/correct";
+import { shownNumber } from "@/rules/calculator/display";
 import {
   insertLine,
   openDraft,
@@ -9,9 +10,13 @@ import {
   selectLine,
   settledLines,
 } from "@/rules/calculator/draft";
+import { evaluate } from "@/rules/calculator/evaluate";
 import { tokensOfLines } from "@/rules/calculator/lines";
 import { AMOUNTS, TIMES } from "@/rules/calculator/notation";
+import { awaitsOperand, withoutBlank } from "@/rules/calculator/operand";
+import { isClosed } from "@/rules/calculator/state";
 import { MAX_TOKENS } from "@/rules/calculator/tokens";
+import { plain } from "@/rules/number/decimal";
 
 import { anyKeys, anyRounding, play, playOn, textOf } from "../support/calculator";
 import { keysOf } from "../support/keys";
@@ -68,6 +73,19 @@ test.each([
     "#1 remove",
     "20 → Tax-In 10% + [30 → Tax-In 10%]",
   ],
+  [
+    "a multiplier under a taxed item is not taxed",
+    "980 in",
+    "#1 insert * 12",
+    "980 → Tax-In 10% × 12",
+  ],
+  [
+    "an item keeps its tax across a slip on ×",
+    "10 in + 20 in",
+    "#2 * +",
+    "10 → Tax-In 10% + [20 → Tax-In 10%]",
+  ],
+  ["digits keep a line's sign", "10 + 20", "#2 +/- #1 #2 35", "10 + −35"],
   ["a percentage goes with its %", "300 + 15 % + 1", "#2 remove", "300 + 1"],
   ["a minus that moves to the top stays", "10 - 20 + 5", "#1 remove", "−20 + 5"],
   ["the only number cannot be removed", "10 in", "#1 remove", "10 → Tax-In 10%"],
@@ -102,12 +120,53 @@ test.each([
     "5 =",
     "35",
   ],
+  ["a removed multiplier takes its × along", "1200 + 3800 * 3", "#3 remove", "=", "5,000"],
+  ["a removed line takes its − along", "1980 * 20 % - 100", "#3 remove", "=", "396"],
+  [
+    "without its tax, a sum takes no digits on its last number",
+    "100 + 200 in",
+    "#3 remove",
+    "500 =",
+    "800",
+  ],
+  ["an inserted last line takes no further digits", "10 in + 20 in", "#2 insert * 2", "5 =", "71"],
+  ["a constant follows its total", "1200 * K", "#1 1300", "3 =", "3,900"],
+  ["a constant follows its operand", "5 * 1.1 K", "#2 1.2", "10 =", "12"],
   ["GT follows", "1 + 1 = 10 + 20 =", "#2 25", "GT", "37"],
   ["M− follows", "100 M+ 10 * 2 M-", "#2 3", "MR", "70"],
   ["both follow a result that went to both", "2 * 3 = M+", "#1 4", "GT + MR =", "24"],
   ["= repeats the corrected operation", "10 + 20 =", "#2 5", "=", "20"],
 ])("%s", (_rule, keys, script, later, display) => {
   expect(playOn(corrected(play(keys), script), later).display).toBe(display);
+});
+
+test.each([
+  ["100 + 200 in", "#3 remove", "300"],
+  ["1000 in", "#1 insert 500", "1650"],
+  ["300 + 15 %", "#2 remove", "300"],
+])("after %s and %s, the display and the one row hold %s", (keys, script, result) => {
+  const { display, rows } = corrected(play(keys), script);
+  expect([display.replace(",", ""), ...rows.map((row) => row.result)]).toEqual([result, result]);
+});
+
+test("whatever is corrected, = gives the total that the list showed", () => {
+  const change = fc.constantFrom("7", "remove", "insert 7", "insert * 7", "- 7", "/ 7");
+  check(
+    fc.property(anyKeys, fc.nat(), change, (keys, place, action) => {
+      const played = play(keys);
+      const { state } = played;
+      const formula = formulaToCheck(state);
+      // These have more to do at =: a waiting operator, the constant or a repeat.
+      fc.pre(formula.length > 0 && !awaitsOperand(withoutBlank(state)) && !state.constant);
+      const script = `#${(place % openDraft(formula).lines.length) + 1} ${action}`;
+      const total = evaluate(tokensOfLines(settledLines(edit(formula, script))));
+      const mended = corrected(played, script);
+      fc.pre(typeof total !== "string" && typeof mended !== "string");
+      const { state: done } = isClosed(state) ? mended : playOn(mended, "=");
+      expect(shownNumber(done)).toBe(plain(total));
+    }),
+    2000,
+  );
 });
 
 test.each([
