@@ -99,14 +99,22 @@ function replaceLine(line: TaxLine): true {
   return true;
 }
 
-/** Adds the draft at `rate`, or puts it in the place of the line being corrected. A refused one stays. */
+/** A refused amount stays to be mended with ⌫, but the next one must not run into it. */
+function refused({ entry }: Draft, why: LineRefusal): LineRefusal {
+  changeDraft({ entry: { ...entry, restart: BLANK_AMOUNT } });
+  return why;
+}
+
+/** Adds the draft at `rate`, or puts it in the place of the line being corrected. */
 export function enterLine(rate: TaxRate): LineChange | LineRefusal | null {
   const { lines } = useTaxLines.getState();
   if (!allow("TaxTotals") || !lines) return null;
   const state = useTaxTotals.getState();
   const draft = draftOf(state);
   const amount = amountOf(draft.entry);
-  if (typeof amount === "string") return amount;
+  // A rate key pressed twice finds nothing to add, which needs no message.
+  if (amount === "empty" && !state.correction && draft.entry.quantity === null) return null;
+  if (typeof amount === "string") return refused(draft, amount);
   const inclusive = draft.inclusive ?? useSettings.getState().linesInclusive;
   const before = state.correction?.line;
   const line = { id: before?.id ?? newId(), rate, ...amount, inclusive };
@@ -114,7 +122,7 @@ export function enterLine(rate: TaxRate): LineChange | LineRefusal | null {
     replaceLine(line);
     return { line, undo: () => replaceLine(before) };
   }
-  if (lines.length >= MAX_TAX_LINES) return "full";
+  if (lines.length >= MAX_TAX_LINES) return refused(draft, "full");
   changeDraft({ entry: BLANK_AMOUNT });
   void storeTaxLines([...lines, line]);
   return { line };

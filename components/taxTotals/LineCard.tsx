@@ -60,7 +60,10 @@ export const LineCard = memo(function LineCard({
         >
           {formatNumber(line.amount)}
         </FitText>
-        <Text maxFontSizeMultiplier={1.3} className="text-right text-[11px] leading-3 text-muted">
+        <Text
+          maxFontSizeMultiplier={1.3}
+          className={`text-right text-[11px] leading-3 ${isChosen ? "text-ink" : "text-muted"}`}
+        >
           {lineDetails(line, number, withRate, t)}
         </Text>
       </Tap>

@@ -42,8 +42,7 @@ function offerUndo(text: string, undo: Undo | null, t: Catalogue): void {
 export function enterAt(rate: TaxRate, t: Catalogue): void {
   const { correction } = useTaxTotals.getState();
   const change = enterLine(rate);
-  // A rate key pressed twice finds nothing to add, which needs no message.
-  if (change === null || (change === "empty" && !correction)) return;
+  if (change === null) return;
   if (typeof change === "string") return refuse(change, t);
   announce(lineName(change.line, t));
   if (correction) offerUndo(t.taxTotals.corrected(correction.number), change.undo ?? null, t);

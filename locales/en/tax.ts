@@ -31,7 +31,7 @@ export const tax = {
     correctAt: (rate: number): string => `Save at ${rate}%`,
     done: "Done",
     corrected: (number: number): string => `Corrected #${number}`,
-    noAmount: "Type an amount, or delete the line",
+    noAmount: "Type an amount other than 0",
     tooLarge: "The amount is over 12 digits",
     full: (most: string): string =>
       `A receipt holds ${most} lines. Note its totals, then clear it.`,

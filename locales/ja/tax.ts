@@ -30,7 +30,7 @@ export const tax: typeof english = {
     correctAt: (rate) => `${rate}%対象で確定`,
     done: "確定",
     corrected: (number) => `No.${number}を訂正しました`,
-    noAmount: "金額を入力してください",
+    noAmount: "0以外の金額を入力してください",
     tooLarge: "金額が12桁を超えています",
     full: (most) => `明細は${most}件までです。合計を控えてから消去してください。`,
     clearAll: "すべて消去",

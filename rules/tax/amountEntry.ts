@@ -10,20 +10,20 @@ export interface AmountEntry {
   negative: boolean;
   /** Null until × is pressed, and empty until a digit follows. */
   quantity: string | null;
-  /** Set while a stored line's amount stands untyped: the entry that a digit starts from. */
+  /** Set while a stored or refused amount stands untouched: the entry that a digit starts from. */
   restart?: AmountEntry;
 }
 
 export const BLANK_AMOUNT: AmountEntry = { price: "0", negative: false, quantity: null };
 
-/** A line's amount, ready to be typed over or edited. */
+/** A line's amount, ready to be typed over or edited. Only ± and C change its sign. */
 export function entryOf(line: LineAmount): AmountEntry {
   const price = unitPrice(line);
   return {
     price: String(Math.abs(price ?? line.amount)),
     negative: line.amount < 0,
     quantity: price === null ? null : String(line.quantity),
-    restart: BLANK_AMOUNT,
+    restart: { ...BLANK_AMOUNT, negative: line.amount < 0 },
   };
 }
 
@@ -62,7 +62,7 @@ export function editAmount({ restart, ...entry }: AmountEntry, key: AmountKey): 
       // On a stored line it asks for the quantity afresh.
       return multiply(restart ? { ...entry, quantity: null } : entry);
     case "sign":
-      // ± may also be the first key of a discount that is typed over the stored amount.
+      // Digits typed over a stored amount keep the sign that it shows.
       return { ...entry, negative: !entry.negative, restart: restart && editAmount(restart, key) };
   }
 }

@@ -11,6 +11,8 @@ export type TimeKey = DigitKey | "add" | "subtract" | "equals" | "backspace" | "
 /** Time Mode is the calculator, working in minutes. Its typed digits read as a clock. */
 export function pressTime(state: Calculator, key: TimeKey): Step {
   const { entry } = state;
+  // After a refusal the next time must not run into the refused one.
+  if (state.remark && isDigitKey(key)) return { state };
   if (key !== "add" && key !== "subtract" && key !== "equals") {
     const next = press(state, key, DEFAULT_ROUNDING).state;
     if (!isDigitKey(key) || !next.entry) return { state: next };

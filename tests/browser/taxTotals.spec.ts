@@ -123,7 +123,7 @@ test.describe("correcting a line", () => {
 
   test("no amount is refused, and Cancel or leaving changes nothing", async ({ app }) => {
     await app.keys("C @8");
-    await expect(app.id("toast")).toContainText("Type an amount, or delete the line");
+    await expect(app.id("toast")).toContainText("Type an amount other than 0");
     await app.tap("Cancel");
     await expect(app.id("tax-amount")).toHaveText("45");
     await tapLine(app, "#2");
@@ -184,6 +184,14 @@ test("a product past 12 digits and a 1,001st line are refused, and stay typed", 
   await expect(app.id("tax-amount")).toHaveText("7");
   await expect(app.id("total-grand-inclusive")).toHaveText("108,000,107,892");
   expect(await linesAt(app, 8).count()).toBeLessThan(20);
+});
+
+test("the next amount does not run into a refused one", async ({ app }) => {
+  await app.menu("TaxTotals");
+  await app.keys("98 * 0 @8");
+  await expect(app.id("toast")).toContainText("Type an amount");
+  await app.keys("250 @8");
+  await expect(linesAt(app, 8)).toContainText(["250#1"]);
 });
 
 test("a line that could not be stored is marked", async ({ app }) => {

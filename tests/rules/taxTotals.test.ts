@@ -195,7 +195,8 @@ describe("typing an amount", () => {
       { amount: 392, quantity: 4 },
     ],
     ["± alone turns its sign", { amount: -100 }, "+/-", { amount: 100 }],
-    ["± and digits type a new discount", { amount: -100 }, "+/- 150", { amount: -150 }],
+    ["digits keep a discount a discount", { amount: -100 }, "150", { amount: -150 }],
+    ["± and digits make a charge a discount", { amount: 100 }, "+/- 150", { amount: -150 }],
     [
       "a quantity that does not divide it is dropped",
       { amount: 100, quantity: 3 },
