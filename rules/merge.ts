@@ -6,13 +6,16 @@ import type { WorkEntry } from "./work/entry";
 import type { Holiday } from "./work/holiday";
 import type { Person } from "./work/person";
 
-/** Everything that a backup holds. */
-export interface UserData {
+export interface Records {
   persons: Person[];
   entries: WorkEntry[];
   history: HistoryItem[];
   holidays: Holiday[];
   taxLines: TaxLine[];
+}
+
+/** Everything that a backup holds. */
+export interface UserData extends Records {
   settings: Preferences;
 }
 
@@ -20,16 +23,21 @@ function shiftKey({ personId, date, inMin, outMin, breakMin }: WorkEntry): strin
   return `${personId} ${date} ${inMin} ${outMin} ${breakMin}`;
 }
 
-/** A shift typed on both devices has two ids, and is kept once. */
+/** Without the entries that repeat the shift of one that `stays`. */
+function undoubled(entries: WorkEntry[], stays: (entry: WorkEntry) => boolean): WorkEntry[] {
+  const held = new Set(entries.filter(stays).map(shiftKey));
+  return entries.filter((entry) => stays(entry) || !held.has(shiftKey(entry)));
+}
+
+/** A shift typed on both devices, or corrected to match the other's, has two ids. It is kept once. */
 function mergeEntries(device: readonly WorkEntry[], file: readonly WorkEntry[]): WorkEntry[] {
-  const merged = newestOfEach([...device, ...file]);
-  const ids = new Set(device.map((entry) => entry.id));
-  const held = new Set(merged.filter((entry) => ids.has(entry.id)).map(shiftKey));
-  return merged.filter((entry) => ids.has(entry.id) || !held.has(shiftKey(entry)));
+  const [own, ids] = [new Set(device), new Set(device.map((entry) => entry.id))];
+  const merged = undoubled(newestOfEach([...device, ...file]), (entry) => own.has(entry));
+  return undoubled(merged, (entry) => ids.has(entry.id));
 }
 
 /** The newer version of a record wins. With nothing to tell them apart, the device's stays. */
-export function mergeData(device: UserData, file: UserData): UserData {
+export function mergeData(device: UserData, file: Records): UserData {
   const never = (): boolean => false;
   return {
     persons: newestOfEach([...device.persons, ...file.persons]),
@@ -74,7 +82,21 @@ function countReverted(device: readonly Stamped[], file: readonly Stamped[]): nu
   }).length;
 }
 
-export function lossesOnReplace(device: UserData, file: UserData): ReplaceLosses {
+/** For records without times: those that the file has with other contents. */
+function countChanged<T extends object>(
+  device: readonly T[],
+  file: readonly T[],
+  key: keyof T,
+): number {
+  const theirs = new Map(file.map((record) => [record[key], record]));
+  return device.filter((mine) => {
+    const other = theirs.get(mine[key]) ?? mine;
+    const fields = Object.keys({ ...mine, ...other }) as (keyof T)[];
+    return fields.some((field) => mine[field] !== other[field]);
+  }).length;
+}
+
+export function lossesOnReplace(device: Records, file: Records): ReplaceLosses {
   return {
     removed: {
       persons: countAbsent(device.persons, file.persons, "id"),
@@ -86,6 +108,8 @@ export function lossesOnReplace(device: UserData, file: UserData): ReplaceLosses
     reverted:
       countReverted(device.persons, file.persons) +
       countReverted(device.entries, file.entries) +
-      countReverted(device.history, file.history),
+      countReverted(device.history, file.history) +
+      countChanged(device.holidays, file.holidays, "date") +
+      countChanged(device.taxLines, file.taxLines, "id"),
   };
 }

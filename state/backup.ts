@@ -92,19 +92,31 @@ export function pickBackup(): Promise<void> {
   );
 }
 
+/** Records may have been added since a waiting file was compared with them. */
+export function renewPreview(): void {
+  const { preview } = useBackup.getState();
+  if (!preview) return;
+  cancelImport();
+  void run(
+    "checking",
+    async (progress) => ({ preview: await previewImport(db, preview.file, Date.now(), progress) }),
+    { kind: "import-failed" },
+  );
+}
+
 export function cancelImport(): void {
   useBackup.setState({ preview: null });
 }
 
 export function importPreviewed(
-  { file, namesakes }: ImportPreview,
+  { incoming, namesakes }: ImportPreview,
   mode: ImportMode,
 ): Promise<void> {
   return run(
     "importing",
     async (progress) => {
       releaseRow();
-      const imported = await importBackup(db, file.data, mode, Date.now(), progress);
+      const imported = await importBackup(db, incoming, mode, Date.now(), progress);
       await Promise.all([refreshSettings(), refreshTaxLines(), refreshHistory(), refreshPeople()]);
       if (!imported) return { outcome: { kind: "import-failed" } };
       return { outcome: { kind: "imported", mode, namesakes: mode === "merge" ? namesakes : [] } };

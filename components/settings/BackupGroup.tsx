@@ -8,7 +8,13 @@ import { showOverlay } from "@/components/base/Overlay";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { ActionRow } from "@/components/base/Rows";
 import { useText } from "@/locales/TextProvider";
-import { cancelImport, exportEverything, pickBackup, useBackup } from "@/state/backup";
+import {
+  cancelImport,
+  exportEverything,
+  pickBackup,
+  renewPreview,
+  useBackup,
+} from "@/state/backup";
 
 import { backupMessage } from "./backupMessage";
 import { ImportSheet } from "./ImportSheet";
@@ -21,7 +27,11 @@ export function BackupGroup(): ReactElement {
   // A long check may end while the user is on the keypad, where Replace must not rise under a thumb.
   const focused = useIsFocused();
   useEffect(() => {
-    if (preview && focused) showOverlay(<ImportSheet preview={preview} />, cancelImport);
+    if (focused) renewPreview();
+  }, [focused]);
+  useEffect(() => {
+    if (preview && focused && preview === useBackup.getState().preview)
+      showOverlay(<ImportSheet preview={preview} />, cancelImport);
   }, [preview, focused]);
   return (
     <Group title={t.backup.title} caption={t.backup.hint}>

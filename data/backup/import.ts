@@ -1,6 +1,6 @@
-import { mergeData, type UserData } from "@/rules/merge";
+import { mergeData, type Records } from "@/rules/merge";
 import { groupBy, oldestFirst } from "@/rules/records";
-import { newLicense } from "@/rules/settings";
+import { newLicense, type Preferences } from "@/rules/settings";
 import type { Person } from "@/rules/work/person";
 import { isStandIn } from "@/rules/work/standIn";
 
@@ -14,11 +14,14 @@ import { readUserData } from "../userData";
 
 export type ImportMode = "replace" | "merge";
 
+/** Without settings, those on the device stay. */
+export type Incoming = Records & { settings?: Preferences };
+
 function pagesOf<T>({ name, format }: Shelf<T>, rows: readonly T[]): NewPage[] {
   return paginate(rows, format).map((page) => ({ shelf: name, rows: page }));
 }
 
-function layOut(db: Database, data: UserData, settings: StoredSettings): NewPage[] {
+function layOut(db: Database, data: Records, settings: StoredSettings): NewPage[] {
   const entries = [...groupBy(data.entries, (entry) => entry.personId)];
   return [
     ...pagesOf(db.settings, [settings]),
@@ -34,7 +37,7 @@ function layOut(db: Database, data: UserData, settings: StoredSettings): NewPage
 }
 
 /** The device's own record takes the place of a stand-in. Null if reading that failed. */
-async function withRealPeople(db: Database, file: UserData): Promise<UserData | null> {
+async function withRealPeople(db: Database, file: Records): Promise<Records | null> {
   if (!file.persons.some(isStandIn)) return file;
   const { rows, gap } = await db.people.read();
   const real = (person: Person): Person => rows.find(({ id }) => id === person.id) ?? person;
@@ -45,7 +48,7 @@ async function withRealPeople(db: Database, file: UserData): Promise<UserData | 
 /** Both modes are all or nothing. False, with nothing changed, when storage fails. */
 export async function importBackup(
   db: Database,
-  file: UserData,
+  file: Incoming,
   mode: ImportMode,
   now: number,
   progress: Progress,

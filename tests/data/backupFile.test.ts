@@ -2,13 +2,14 @@ import * as fc from "fast-check";
 
 import { exportBackup, writeBackup } from "@/data/backup/export";
 import { BACKUP_VERSION } from "@/data/backup/format";
+import { importBackup } from "@/data/backup/import";
 import { JsonSplitter } from "@/data/backup/jsonSplitter";
 import { parseBackup, readBackup } from "@/data/backup/parse";
 import { previewImport } from "@/data/backup/preview";
 import { openDatabase } from "@/data/database";
 import { MAX_TOKENS } from "@/rules/calculator/tokens";
 
-import { quiet, storeWith } from "../support/database";
+import { afterRestart, quiet, storeWith } from "../support/database";
 import { check } from "../support/property";
 import {
   backupText,
@@ -113,12 +114,17 @@ describe("a valid file", () => {
   });
 
   test("a file that lacks its settings leaves the device's in force", async () => {
-    const db = openDatabase(await storeWith(DATA));
-    const settingsAfter = async (lacks) => {
+    const settingsAfter = async (lacks, unreadable = "none") => {
+      const store = await storeWith(DATA);
+      store.fails = (call, key) => call === "get" && key.includes(unreadable);
+      const db = openDatabase(store);
       const file = await parseBackup(backupText({ lacks }), quiet);
-      return (await previewImport(db, file, NOW, quiet)).file.data.settings;
+      const { incoming } = await previewImport(db, file, NOW, quiet);
+      expect(await importBackup(db, incoming, "replace", NOW, quiet)).toBe(true);
+      return (await afterRestart(store)).settings;
     };
     expect(await settingsAfter(["settings"])).toEqual(DATA.settings);
+    expect(await settingsAfter(["settings"], "/settings/")).toEqual(DATA.settings);
     expect(await settingsAfter(["history"])).toEqual(userData().settings);
   });
 });

@@ -247,6 +247,17 @@ describe("the import sheet", () => {
     expect(app.shows("Import this backup?")).toBe(true);
   });
 
+  test("counts what was added while the checked file waited", async () => {
+    const app = await openSettings({});
+    disk().before.copy = () => new Promise((resolve) => setTimeout(resolve, 5000));
+    await pick(app, backupText());
+    await app.tab("Calculator");
+    await app.settle(5000);
+    await app.keys("2 * 3 =");
+    await app.tab("Settings");
+    expect(app.shows(/Removed from this device: 1.history row/)).toBe(true);
+  });
+
   test("Merge says when it leaves two people with one name", async () => {
     const app = await openSettings();
     await pick(app, backupText({ persons: [person("p2", { name: "A/B" })] }));

@@ -27,6 +27,15 @@ test("Merge does not double a shift, but keeps other overlaps and other people's
   expect(mergeData(merged, file)).toEqual(merged);
 });
 
+test("Merge does not double a shift that the other device corrected to match", () => {
+  const shift = (id, date, fields) => entry(date, "9:00", "18:00", 60, { id, ...fields });
+  const device = userData({ entries: [shift("a", "2027-01-04"), shift("b", "2027-01-05")] });
+  const file = userData({
+    entries: [shift("a", "2027-01-05", { updatedAt: "2027-02-01T00:00:00Z" })],
+  });
+  expect(mergeData(device, file).entries).toEqual([shift("b", "2027-01-05")]);
+});
+
 test("Merge matches holidays by date and keeps the device's settings", () => {
   const device = userData({ holidays: [{ date: "2027-01-01", label: "mine" }] });
   const holidays = [
@@ -95,4 +104,13 @@ test("Replace loses the records that the file lacks, and the edits made since", 
     removed: { persons: 1, entries: 2, history: 0, holidays: 1, taxLines: 1 },
     reverted: 1,
   });
+});
+
+test("Replace counts a corrected tax line and a relabelled holiday as edits lost", () => {
+  const data = (quantity, label) =>
+    userData({
+      taxLines: [{ ...line("a"), ...quantity }, line("b")],
+      holidays: [{ date: "2027-01-01", label }],
+    });
+  expect(lossesOnReplace(data({}, "new"), data({ quantity: 2 }, "old")).reverted).toBe(2);
 });
