@@ -1,5 +1,10 @@
 import type { backup as english } from "../en/backup";
 
+/** A word joiner keeps the counter on its number's line. */
+function counted(name: string, counter: string): (count: string) => string {
+  return (count) => `${name}${count}\u2060${counter}`;
+}
+
 export const backup: typeof english = {
   sharing: {
     unavailable: "この端末では共有を利用できません",
@@ -18,11 +23,11 @@ export const backup: typeof english = {
     chooseTitle: "バックアップの読み込み",
     exportedAt: (day, time) => `${day}${time}`,
     counts: {
-      persons: (count) => `スタッフ${count}人`,
-      entries: (count) => `勤務記録${count}件`,
-      history: (count) => `履歴${count}件`,
-      holidays: (count) => `祝日${count}件`,
-      taxLines: (count) => `税率別合計の明細${count}件`,
+      persons: counted("スタッフ", "人"),
+      entries: counted("勤務記録", "件"),
+      history: counted("履歴", "件"),
+      holidays: counted("祝日", "件"),
+      taxLines: counted("税率別合計の明細", "件"),
     },
     empty: "記録はありません",
     mergeHint: "統合：この端末に記録を追加します。設定と入力中の明細はそのまま残ります。",

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "./support/app";
+import { orphanedTexts } from "./support/orphans";
 import { LOOKS, tour } from "./support/tour";
 
 function smallTargets(controls) {
@@ -37,6 +38,20 @@ for (const { name, options } of LOOKS.filter((look) =>
         faults.push(...small.map((control) => `${screen}: ${control} is under 44 points`));
       });
       expect(faults).toEqual([]);
+    });
+  });
+}
+
+for (const { name, options } of LOOKS.filter((look) => look.name.startsWith("ja-light"))) {
+  test.describe(() => {
+    test.use({ ...options, reducedMotion: "reduce" });
+    test(`no text wraps to a last line of one character, ${name}`, async ({ app }) => {
+      test.slow();
+      const orphans = [];
+      await tour(app, async (screen) => {
+        orphans.push(...(await orphanedTexts(app.page)).map((text) => `${screen}: ${text}`));
+      });
+      expect(orphans).toEqual([]);
     });
   });
 }
