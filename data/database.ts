@@ -33,7 +33,11 @@ const stamped = { ...byId, combine: newerOf };
 const FORMATS = {
   settings: { schema: schemas.settingsSchema, idOf: () => "", combine: combineSettings },
   people: { schema: schemas.personSchema, ...stamped },
-  holidays: { schema: schemas.holidaySchema, idOf: (day: Holiday) => day.date },
+  holidays: {
+    schema: schemas.holidaySchema,
+    idOf: (day: Holiday) => day.date,
+    combine: (earlier: Holiday, later: Holiday) => (later.label ? later : earlier),
+  },
   taxLines: { schema: schemas.taxLineSchema, ...byId, pageRows: 100 },
   history: { schema: schemas.historyItemSchema, ...stamped, pageRows: 50, isLong: true },
   entries: { schema: schemas.workEntrySchema, ...stamped, pageRows: 50 },

@@ -64,7 +64,9 @@ const deskSchema = v.object({
 /** Null when there is no copy, or none that can be used. */
 export async function loadDesk(store: KeyValueStore, name: DeskName): Promise<Desk | null> {
   try {
-    const text = await store.get(`desk/${name}`);
+    const read = (): Promise<string | null> => store.get(`desk/${name}`);
+    // The next key overwrites the copy, so a passing fault must not hide it.
+    const text = await read().catch(read).catch(read);
     if (text === null) return null;
     const copy = v.parse(deskSchema, JSON.parse(text));
     const state = fromSnapshot(copy);

@@ -11,8 +11,9 @@ export async function loadHolidays(db: Database): Promise<Holiday[]> {
 /** A date that is already on the list takes the new label, or keeps its own if given none. */
 export function saveHoliday(db: Database, holiday: Holiday): Promise<boolean> {
   return db.storage.change(async () => {
-    const listed = (await db.holidays.read()).rows.find(({ date }) => date === holiday.date);
-    await db.holidays.put({ ...holiday, label: holiday.label || (listed?.label ?? "") });
+    if (holiday.label) return db.holidays.put(holiday);
+    const { rows } = await db.holidays.read();
+    if (!rows.some(({ date }) => date === holiday.date)) await db.holidays.add(holiday);
   });
 }
 

@@ -19,6 +19,13 @@ export function loadPeople(db: Database): Promise<Person[]> {
   return db.storage.turn(() => everyone(db));
 }
 
+/** Whether an edit of this stand-in would give way to a record that is, or may yet be, readable. */
+export async function isOutranked(db: Database, person: Person): Promise<boolean> {
+  if (!beganAsStandIn(person)) return false;
+  const { rows, gap } = await db.storage.turn(() => db.people.read());
+  return gap === "failed" || rows.some((row) => row.id === person.id && !beganAsStandIn(row));
+}
+
 /** An edited stand-in goes beside the real record, which outranks it if it can be read again. */
 export function savePerson(db: Database, person: Person): Promise<boolean> {
   return db.storage.change(() =>

@@ -18,7 +18,7 @@ import { Page } from "@/components/shell/Page";
 import { useText } from "@/locales/TextProvider";
 import { CLOSING_DAYS, personForm, readPerson, WAGE_FIELDS } from "@/rules/work/person";
 import { allow, useLocked } from "@/state/access";
-import { deletePerson, entryCountOf, storePerson } from "@/state/people";
+import { canChange, deletePerson, entryCountOf, storePerson } from "@/state/people";
 
 import { open, type ScreenProps } from "./routes";
 
@@ -33,6 +33,8 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
   const save = async (): Promise<void> => {
     const value = allow("change-work") ? form.submit() : null;
     if (!value) return;
+    if (person && !(await canChange(person)))
+      return toast({ text: t.people.stillStored, danger: true });
     if (await storePerson(value, person)) toast({ text: t.common.saved });
     leave();
   };
@@ -40,7 +42,10 @@ export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactEle
     <DeleteAction
       feature="change-work"
       title={t.people.deleteTitle(person.name)}
-      describe={async () => t.people.deleteMessage(await entryCountOf(person.id))}
+      describe={async () => {
+        const count = await entryCountOf(person.id);
+        return count === null ? t.people.deleteUncounted : t.people.deleteMessage(count);
+      }}
       onDelete={() => {
         leave(() => open("WorkRecords"));
         return deletePerson(person.id);

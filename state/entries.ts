@@ -1,4 +1,4 @@
-import { loadEntries, removeEntry, saveEntry } from "@/data/entries";
+import { findEntries, loadEntries, removeEntry, saveEntry } from "@/data/entries";
 import {
   type DatedShift,
   type Doubt,
@@ -28,15 +28,18 @@ export async function checkShift(
   shift: DatedShift,
   before?: WorkEntry,
 ): Promise<ShiftCheck> {
-  const nearby = await loadEntries(
+  const { rows, gap } = await findEntries(
     db,
     person.id,
     withNeighbours({ from: shift.date, to: shift.date }),
   );
-  const others = nearby.filter((entry) => entry.id !== before?.id);
+  const others = rows.filter((entry) => entry.id !== before?.id);
   return {
     clash: others.find((other) => overlaps(shift, other)),
-    doubts: doubtsAbout(shift, others, before),
+    doubts: [
+      ...(gap === "failed" ? ["unchecked" as const] : []),
+      ...doubtsAbout(shift, others, before),
+    ],
   };
 }
 

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
-import { loadEntries } from "@/data/entries";
-import { loadPeople, removePerson, savePerson } from "@/data/people";
+import { findEntries } from "@/data/entries";
+import { isOutranked, loadPeople, removePerson, savePerson } from "@/data/people";
 import type { Unstamped } from "@/rules/records";
 import type { Person } from "@/rules/work/person";
 
@@ -28,8 +28,15 @@ export async function storePerson(fields: Unstamped<Person>, before?: Person): P
   return refreshAfter(savePerson(db, { ...stamp(before), ...fields }), refreshPeople);
 }
 
-export async function entryCountOf(personId: string): Promise<number> {
-  return (await loadEntries(db, personId)).length;
+/** False for a "?" whose own record may still be read, and would undo the change. */
+export async function canChange(person: Person): Promise<boolean> {
+  return !(await isOutranked(db, person));
+}
+
+/** Null when some cannot be read. */
+export async function entryCountOf(personId: string): Promise<number | null> {
+  const { rows, gap } = await findEntries(db, personId);
+  return gap ? null : rows.length;
 }
 
 export async function deletePerson(id: string): Promise<boolean> {

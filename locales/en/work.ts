@@ -23,6 +23,9 @@ export const work = {
     deleteTitle: (name: string): string => `Delete ${name}?`,
     deleteMessage: (entries: number): string =>
       `This also deletes ${count(entries, "work entry", "work entries")}, and cannot be undone.`,
+    deleteUncounted:
+      "This also deletes all their work entries, some of which cannot be read now. It cannot be undone.",
+    stillStored: "Nothing was changed. Open this person again once their name shows.",
   },
   entries: {
     title: "Work Entry",
@@ -43,6 +46,7 @@ export const work = {
     doubts: {
       "third-entry": "This day already has two entries. Save another?",
       "long-shift": "This shift is over 16 hours. Save it?",
+      unchecked: "Some entries cannot be read, so this shift may be stored already. Save it?",
     },
   },
   summary: {

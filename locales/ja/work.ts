@@ -20,6 +20,8 @@ export const work: typeof english = {
     wageHint: "土日・祝日の時給が空欄なら、通常の時給を使います。祝日は設定で登録します。",
     deleteTitle: (name) => `「${name}」さんを\n削除しますか？`,
     deleteMessage: (entries) => `勤務記録${entries}件も一緒に削除されます。元に戻せません。`,
+    deleteUncounted: "読み込めないものも含め、勤務記録がすべて削除されます。元に戻せません。",
+    stillStored: "変更していません。氏名が表示されてから、もう一度開いてください。",
   },
   entries: {
     title: "勤務の入力",
@@ -40,6 +42,7 @@ export const work: typeof english = {
     doubts: {
       "third-entry": "この日はすでに2件あります。\n保存しますか？",
       "long-shift": "16時間を超える勤務です。\n保存しますか？",
+      unchecked: "読み込めない勤務があり、重複を確認できません。\n保存しますか？",
     },
   },
   summary: {

@@ -54,8 +54,8 @@ export function overlaps(a: DatedShift, b: DatedShift): boolean {
   return gap < spanMinutes(a) && -gap < spanMinutes(b);
 }
 
-/** What the user is asked about before a shift is saved. */
-export type Doubt = "third-entry" | "long-shift";
+/** What the user is asked about before a shift is saved. `unchecked`: it may overlap an unread entry. */
+export type Doubt = "third-entry" | "long-shift" | "unchecked";
 
 /** `before` is the entry being corrected: what was already confirmed is not asked again. */
 export function doubtsAbout(

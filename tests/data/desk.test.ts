@@ -49,6 +49,13 @@ test.each([
   expect(await loadDesk(memoryStore({ "desk/calculator": text }), "calculator")).toBeNull();
 });
 
+test("a read that fails twice is tried again", async () => {
+  const store = memoryStore({ "desk/calculator": JSON.stringify(released) });
+  let failures = 2;
+  store.fails = () => failures-- > 0;
+  expect((await loadDesk(store, "calculator")).state.memory).toBe("500");
+});
+
 test.each([
   ["r8 100 +", 8],
   ["r8 100", 8],

@@ -121,6 +121,14 @@ describe("a stand-in for an unreadable person", () => {
   });
 });
 
+test("a holiday that is added again during a failed read keeps its label", async () => {
+  const holidays = [{ date: "2027-01-11", label: "成人の日" }];
+  const store = await storeWith({ holidays });
+  store.fails = (call) => call === "get";
+  await saveHoliday(openDatabase(store), { date: "2027-01-11", label: "" });
+  expect((await afterRestart(store)).holidays).toEqual(holidays);
+});
+
 test("a holiday's date stands once, and keeps its label when given none", async () => {
   const db = openDatabase(await storeWith());
   for (const [date, label] of [

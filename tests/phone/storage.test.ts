@@ -107,6 +107,43 @@ test("people take the place of their stand-ins as soon as they can be read", asy
   expect([app.shows("?"), app.shows("Name p1")]).toEqual([false, true]);
 });
 
+describe("while a person's pages fail to be read", () => {
+  async function openPerson(failing, name) {
+    const entries = [entry("2027-01-06", "9:00", "17:00")];
+    const store = await storeWith({ persons: [person("p1")], entries });
+    store.fails = (call, key) => call === "get" && key.includes(failing);
+    const app = await launch({ store });
+    await app.tab("WorkRecords");
+    await app.tap(name);
+    return app;
+  }
+
+  test("a shift that cannot be checked for overlaps asks first", async () => {
+    const app = await openPerson("entries", /Name p1/);
+    await app.tap("Add entry");
+    await app.fill({ "Clock-in": "900", "Clock-out": "1700" });
+    await app.tap("Save");
+    expect(app.shows(/this shift may be stored already/)).toBe(true);
+    expect((await afterRestart(app.store)).entries).toHaveLength(1);
+  });
+
+  test("Delete does not count their entries as none", async () => {
+    const app = await openPerson("entries", /Name p1/);
+    await app.tap("Edit person");
+    await app.tap("Delete");
+    expect(app.shows(/all their work entries, some of which cannot be read/)).toBe(true);
+  });
+
+  test("a change to their stand-in is refused, since it would not last", async () => {
+    const app = await openPerson("people", /\?/);
+    await app.tap("Edit person");
+    await app.fill({ Name: "B" });
+    await app.tap("Save");
+    expect(app.text("toast")).toContain("Nothing was changed");
+    expect((await afterRestart(app.store)).persons).toEqual([person("p1")]);
+  });
+});
+
 test("after the trial, no paid write reaches storage, whoever asks for it", async () => {
   const [owner, shift, row] = [person("p1"), entry("2027-01-04", "9:00", "17:00"), historyItem(1)];
   const store = await storeWith({
