@@ -3,13 +3,17 @@ import { formulaText, KEY_SIGNS } from "@/rules/calculator/formula";
 import { AMOUNTS } from "@/rules/calculator/notation";
 import { formulaOfRow, type HistoryItem, notationOf, otherTaxFigure } from "@/rules/history";
 
-const TOKENS_SHOWN = 25;
+/** What three lines of a narrow card hold: a whole formula, or its start and its count. */
+const TOKENS_WHOLE = 13;
+const TOKENS_OF_START = 7;
 
-/** The start of a formula, which is all that a card has room for. */
+/** A formula, cut between numbers if a card has no room for it. */
 export function formulaSummary({ mode, tokens }: HistoryItem, t: Catalogue): string {
-  const shown = formulaOfRow({ mode, tokens: tokens.slice(0, TOKENS_SHOWN) });
+  const isWhole = tokens.length <= TOKENS_WHOLE;
+  const shown = formulaOfRow({ mode, tokens: isWhole ? tokens : tokens.slice(0, TOKENS_OF_START) });
   const text = formulaText(shown, t.calculator.taxWords, notationOf(mode));
-  return shown.length < tokens.length ? `${text} …` : text;
+  if (isWhole) return text;
+  return `${text} … ${t.history.numbers(tokens.filter(({ type }) => type === "num").length)}`;
 }
 
 /** What stands with a row's result: its tax, and the memory key that closed it. */

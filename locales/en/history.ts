@@ -6,6 +6,7 @@ export const history = {
     filters: { all: "All", starred: "Starred" },
     noStars: "No starred rows",
     noStarsHint: "Open a row and tap Save to star it.",
+    numbers: (count: number): string => `(${count}\u00a0numbers)`,
     unstarred: "Star removed",
     clearTitle: "Clear the history?",
     clearLines: ["Starred rows stay. All others are deleted, and this cannot be undone."],

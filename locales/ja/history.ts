@@ -8,6 +8,7 @@ export const history: typeof english = {
     filters: { all: "すべて", starred: "スター付き" },
     noStars: "スター付きの履歴はありません",
     noStarsHint: "履歴を開いて保存すると付きます。",
+    numbers: (count) => `（全\u2060${count}\u2060件）`,
     unstarred: "スターを外しました",
     clearTitle: "履歴をクリアしますか？",
     clearLines: ["スター付きの履歴は残ります。", "ほかは削除され、元に戻せません。"],

@@ -19,8 +19,8 @@ export const work: typeof english = {
     yenAnHour: "円",
     wageHint: "土日・祝日の時給が空欄なら、通常の時給を使います。祝日は設定で登録します。",
     deleteTitle: (name) => `「${name}」さんを\n削除しますか？`,
-    deleteMessage: (entries) => `勤務記録${entries}件も一緒に削除されます。元に戻せません。`,
-    deleteUncounted: "読み込めないものも含め、勤務記録がすべて削除されます。元に戻せません。",
+    deleteMessage: (entries) => `勤務記録${entries}件も削除されます。\n元に戻せません。`,
+    deleteUncounted: "読み込めないものも含め、勤務記録がすべて削除されます。\n元に戻せません。",
     stillStored: "変更していません。氏名が表示されてから、もう一度開いてください。",
   },
   entries: {

@@ -112,3 +112,9 @@ for (const gap of DOUBLE_TAP_GAPS) {
     await expect(app.button("Remove star")).toHaveCount(2);
   });
 }
+
+test("a long formula's card is cut between numbers, and gives their count", async ({ app }) => {
+  await app.keys(`${"1280 + ".repeat(24)}1280 =`);
+  await app.tab("History");
+  await expect(app.id("history-row")).toContainText("1,280 + 1,280 + 1,280 + 1,280 … (25 numbers)");
+});

@@ -16,6 +16,8 @@ for (const { name, options } of LOOKS) {
     test(`pictures of every screen, ${name}`, async ({ app }) => {
       test.slow();
       await app.safeAreas(...(options.viewport.width < 390 ? [20, 0] : [47, 34]));
+      await app.page.evaluate(() => localStorage.clear());
+      await app.restart();
       await tour(app, async (screen) => {
         const path = `.scratch/screens/${name}/${screen}.png`;
         await app.page.waitForTimeout(250);
