@@ -39,8 +39,9 @@ export function stepsOf({ operator, steps }: Line): Token[] {
 }
 
 function tokensOfLine(line: Line): Token[] {
-  const { operator, number } = line;
-  return [...(operator ? [op(operator)] : []), ...(number ? [number] : []), ...stepsOf(line)];
+  const { operator, number, steps } = line;
+  if (!number) return steps;
+  return (operator ? [op(operator), number] : [number]).concat(stepsOf(line));
 }
 
 export function tokensOfLines(lines: readonly Line[]): Token[] {
