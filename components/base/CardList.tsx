@@ -1,5 +1,12 @@
 import type { ReactElement, Ref } from "react";
-import { type CellRendererProps, FlatList, type FlatListProps, View } from "react-native";
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from "react-native";
 
 import { useWindowSize } from "@/theme/sizing";
 
@@ -29,6 +36,16 @@ function Row({ children, onLayout, onFocusCapture }: CellRendererProps<unknown>)
   );
 }
 
+/** A browser reports a scroll once more after it ends, and as 0 if the screen is covered by then. */
+function scroller({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+    />
+  );
+}
+
 /** Cards 8 apart. It opens with one screenful, and draws only those near the screen. */
 export function CardList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }): ReactElement {
   const { height } = useWindowSize();
@@ -38,6 +55,7 @@ export function CardList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }
       windowSize={DRAWN}
       onEndReachedThreshold={LOAD_AHEAD}
       CellRendererComponent={Row}
+      renderScrollComponent={scroller}
       contentContainerStyle={CONTENT}
       {...props}
     />

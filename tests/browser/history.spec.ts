@@ -71,6 +71,28 @@ test("the list keeps its place while a row is open, and returns from elsewhere t
   await expect(app.text("7 × 8")).toBeInViewport();
 });
 
+test("a scroll that is reported after a row has opened does not lose the list its place", async ({
+  app,
+}) => {
+  await openHistory(
+    app,
+    range(100).map((n) => historyItem(n)),
+  );
+  await app.id("history-list").evaluate(scrollSteadily, 40);
+  await app.text("42 + 1").tap();
+  const list = app.page.getByTestId("history-list");
+  await expect(list).toBeHidden();
+  await list.dispatchEvent("scroll");
+  await app.page.clock.runFor(1000);
+  await app.back();
+  await expect(list).toBeVisible();
+  await app.page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  });
+  await app.page.clock.runFor(1000);
+  await expect(app.text("42 + 1")).toBeInViewport();
+});
+
 test("a row shows its local time of day, and the switch keeps to starred rows", async ({ app }) => {
   await openHistory(app, [...STARRED, historyItem(3900, { note: "Rent" })]);
   await expect(app.id("history-row").first()).toContainText("13:05 · Rent");
