@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { writeBackup, type WrittenBackup } from "@/data/backup/export";
 import type { BackupProblem } from "@/data/backup/format";
-import { importBackup, type ImportMode } from "@/data/backup/import";
+import { importBackup, type ImportMode, incomingOf } from "@/data/backup/import";
 import { readBackup } from "@/data/backup/parse";
 import { type ImportPreview, previewImport } from "@/data/backup/preview";
 import { inTurn, nextTurn, type Progress, stage } from "@/data/storage/turns";
@@ -109,14 +109,14 @@ export function cancelImport(): void {
 }
 
 export function importPreviewed(
-  { incoming, namesakes }: ImportPreview,
+  { file, namesakes }: ImportPreview,
   mode: ImportMode,
 ): Promise<void> {
   return run(
     "importing",
     async (progress) => {
       releaseRow();
-      const imported = await importBackup(db, incoming, mode, Date.now(), progress);
+      const imported = await importBackup(db, incomingOf(file), mode, Date.now(), progress);
       await Promise.all([refreshSettings(), refreshTaxLines(), refreshHistory(), refreshPeople()]);
       if (!imported) return { outcome: { kind: "import-failed" } };
       return { outcome: { kind: "imported", mode, namesakes: mode === "merge" ? namesakes : [] } };

@@ -7,6 +7,7 @@ import { Notice } from "@/components/base/Notice";
 import { showOverlay } from "@/components/base/Overlay";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { ActionRow } from "@/components/base/Rows";
+import { useWhileFocused } from "@/components/shell/useWhileFocused";
 import { useText } from "@/locales/TextProvider";
 import {
   cancelImport,
@@ -26,10 +27,9 @@ export function BackupGroup(): ReactElement {
   const outcome = useBackup((state) => state.outcome);
   // A long check may end while the user is on the keypad, where Replace must not rise under a thumb.
   const focused = useIsFocused();
+  useWhileFocused(renewPreview);
   useEffect(() => {
-    if (focused) renewPreview();
-  }, [focused]);
-  useEffect(() => {
+    // On a return, this render's preview has just been withdrawn for a fresh one.
     if (preview && focused && preview === useBackup.getState().preview)
       showOverlay(<ImportSheet preview={preview} />, cancelImport);
   }, [preview, focused]);

@@ -11,11 +11,18 @@ import { type NewPage, rewriteAll } from "../storage/rewrite";
 import type { Shelf } from "../storage/shelf";
 import { type Progress, stage } from "../storage/turns";
 import { readUserData } from "../userData";
+import type { Backup } from "./format";
 
 export type ImportMode = "replace" | "merge";
 
 /** Without settings, those on the device stay. */
-export type Incoming = Records & { settings?: Preferences };
+type Incoming = Records & { settings?: Preferences };
+
+/** Settings that could not be read were exported as defaults, which nobody chose. */
+export function incomingOf({ data, lacks }: Backup): Incoming {
+  const { settings, ...records } = data;
+  return lacks.includes("settings") ? records : data;
+}
 
 function pagesOf<T>({ name, format }: Shelf<T>, rows: readonly T[]): NewPage[] {
   return paginate(rows, format).map((page) => ({ shelf: name, rows: page }));

@@ -4,13 +4,10 @@ import type { Database } from "../database";
 import type { Progress } from "../storage/turns";
 import { readEverything } from "../userData";
 import type { Backup } from "./format";
-import type { Incoming } from "./import";
 
 /** A valid file, and what each mode would do to the device's data. */
 export interface ImportPreview {
   file: Backup;
-  /** What is imported of it. */
-  incoming: Incoming;
   losses: ReplaceLosses;
   /** Part of the device's data could not be read, so `losses` may be too low. */
   uncounted: boolean;
@@ -24,11 +21,8 @@ export async function previewImport(
   progress: Progress,
 ): Promise<ImportPreview> {
   const device = await readEverything(db, now, progress);
-  const { settings, ...records } = file.data;
   return {
     file,
-    // Settings that could not be read were exported as defaults, which nobody chose.
-    incoming: file.lacks.includes("settings") ? records : file.data,
     losses: lossesOnReplace(device.data, file.data),
     uncounted: device.lacks.length > 0,
     namesakes: namesakesAfterMerge(device.data.persons, file.data.persons),

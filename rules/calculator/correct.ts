@@ -41,8 +41,8 @@ function entryFor(number: Token, before: Entry | null): Entry {
 function waitingAfter(state: Calculator, lines: readonly Line[]): Token[] {
   const { tape, entry } = withoutBlank(state);
   if (!entry && tape && endsInOperator(tape)) return [tape.token];
-  const entryId = linesOf(formulaToCheck(state)).length - 1;
-  if (entry && lines.some(({ id }) => id === entryId)) return [];
+  const entryId = entry && linesOf(formulaToCheck(state)).length - 1;
+  if (lines.some(({ id }) => id === entryId)) return [];
   // A + shows the total and keeps the next digits off the last number, and = simply drops it.
   const last = tokensOfLines(lines.slice(-1)).at(-1);
   const wasItem = !entry && !isFinished(state);
@@ -54,10 +54,11 @@ function correctOpen(state: Calculator, lines: readonly Line[]): Calculator | Fa
   const number = tokens.at(-1)?.type === "num" ? tokens.pop() : undefined;
   const tape = tokens.length > 0 ? extend(null, tokens) : null;
   if (isFault(tape)) return tape;
-  const entry = number ? entryFor(number, withoutBlank(state).entry) : null;
+  const oldEntry = withoutBlank(state).entry;
+  const entry = number ? entryFor(number, oldEntry) : null;
   const corrected = { ...state, tape, entry, madeConstant: false };
   // A constant that this formula has just made follows it, unless its own line has gone.
-  const keepsOperand = tape?.chain.pending && (entry !== null || !withoutBlank(state).entry);
+  const keepsOperand = tape?.chain.pending && (entry !== null || oldEntry === null);
   return state.madeConstant && keepsOperand ? pressConstant(corrected) : corrected;
 }
 

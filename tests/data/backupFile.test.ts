@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { exportBackup, writeBackup } from "@/data/backup/export";
 import { BACKUP_VERSION } from "@/data/backup/format";
-import { importBackup } from "@/data/backup/import";
+import { importBackup, incomingOf } from "@/data/backup/import";
 import { JsonSplitter } from "@/data/backup/jsonSplitter";
 import { parseBackup, readBackup } from "@/data/backup/parse";
 import { previewImport } from "@/data/backup/preview";
@@ -119,7 +119,7 @@ describe("a valid file", () => {
       store.fails = (call, key) => call === "get" && key.includes(unreadable);
       const db = openDatabase(store);
       const file = await parseBackup(backupText({ lacks }), quiet);
-      const { incoming } = await previewImport(db, file, NOW, quiet);
+      const incoming = incomingOf((await previewImport(db, file, NOW, quiet)).file);
       expect(await importBackup(db, incoming, "replace", NOW, quiet)).toBe(true);
       return (await afterRestart(store)).settings;
     };
