@@ -1,5 +1,6 @@
 import { range } from "../support/records";
 import { expect, test } from "./support/app";
+import { atRest } from "./support/rest";
 
 /** The formula's numbers that are in view, and any that is cut by an edge or a line's end. */
 function numbersInView(app) {
@@ -103,6 +104,7 @@ for (const [width, height, top, bottom] of [
         app,
       }) => {
         const expectWholeKeys = async (count, floor) => {
+          await atRest(app.page);
           const keys = await app
             .id(/^(key|rate)-/)
             .evaluateAll((all) => all.map((key) => key.getBoundingClientRect().toJSON()));
@@ -125,6 +127,7 @@ for (const [width, height, top, bottom] of [
           "C K K",
         ]) {
           await app.keys(keys);
+          await atRest(app.page);
           expect(await places()).toEqual(before);
           const cut = await app.page
             .locator("[dir=auto]")

@@ -22,7 +22,6 @@ for (const { name, options } of LOOKS.filter((look) =>
       test.slow();
       const faults = [];
       await tour(app, async (screen) => {
-        await app.page.waitForTimeout(screen === "unsaved" ? 800 : 50);
         const { violations } = await new AxeBuilder({ page: app.page }).analyze();
         const serious = violations.filter(
           ({ impact }) => impact === "serious" || impact === "critical",

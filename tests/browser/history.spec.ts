@@ -1,6 +1,7 @@
 import { backupText, DAY, historyItem, NOW, range } from "../support/records";
 import { expect, test } from "./support/app";
 import { DOUBLE_TAP_GAPS, doubleTap } from "./support/doubleTap";
+import { atRest } from "./support/rest";
 
 async function openHistory(app, history) {
   await app.importBackup(backupText({ history }));
@@ -86,9 +87,7 @@ test("a scroll that is reported after a row has opened does not lose the list it
   await app.page.clock.runFor(1000);
   await app.back();
   await expect(list).toBeVisible();
-  await app.page.evaluate(async () => {
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-  });
+  await atRest(app.page);
   await app.page.clock.runFor(1000);
   await expect(app.text("42 + 1")).toBeInViewport();
 });
@@ -128,6 +127,7 @@ for (const gap of DOUBLE_TAP_GAPS) {
     app,
   }) => {
     await openHistory(app, STARRED);
+    await app.holdUndoOffers();
     await doubleTap(app, app.button("Remove star").first(), gap);
     await expect(app.button("Remove star")).toHaveCount(1);
     await app.tap("Undo");

@@ -110,6 +110,7 @@ test("a keyboard works the keypad that is in view, and no other", async ({ app }
   await expect(app.id("time-value")).toHaveText("16:15");
   await app.back();
   await app.id("menu").tap();
+  await app.page.getByRole("menu").waitFor();
   await keyboard.type("5");
   await keyboard.press("Escape");
   await expect(app.id("display-value")).toHaveText("1,974");

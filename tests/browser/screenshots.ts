@@ -20,7 +20,6 @@ for (const { name, options } of LOOKS) {
       await app.restart();
       await tour(app, async (screen) => {
         const path = `.scratch/screens/${name}/${screen}.png`;
-        await app.page.waitForTimeout(250);
         await app.page.screenshot({ path });
         if (IN_THE_README.includes(`${name}/${screen}`))
           await copyFile(path, `docs/images/${screen}.png`);

@@ -11,13 +11,7 @@ const defaultRates = (app) =>
   app.page.getByRole("radiogroup", { name: "Default tax rate" }).getByRole("radio");
 const defaultRate = (app) => defaultRates(app).and(app.page.getByRole("radio", { checked: true }));
 
-// An offer to undo lasts some seconds, which a busy machine can spend on the steps before it.
-test.beforeEach(({ app }) =>
-  app.page.evaluate(() => {
-    const schedule = window.setTimeout;
-    window.setTimeout = (work, ms, ...rest) => schedule(work, ms >= 5000 ? 600_000 : ms, ...rest);
-  }),
-);
+test.beforeEach(({ app }) => app.holdUndoOffers());
 
 async function openWith(app, taxLines) {
   await app.importBackup(backupText({ taxLines }));
@@ -271,11 +265,7 @@ for (const [locale, height, totals] of [
     test(`at 320×${height} in ${locale}, the keys, totals and newest line are whole`, async ({
       app,
     }) => {
-      const browser = await app.page.context().newCDPSession(app.page);
-      await browser.send("Emulation.setSafeAreaInsetsOverride", {
-        insets: { top: 24, bottom: 48 },
-      });
-      await app.restart();
+      await app.safeAreas(24, 48);
       await app.tab("Settings");
       await extraRate(app).fill("1");
       await app.menu("TaxTotals");

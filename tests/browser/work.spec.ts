@@ -288,6 +288,7 @@ for (const gap of DOUBLE_TAP_GAPS) {
     await app.tap("Holiday list");
     await expect(app.id("holiday-row")).toHaveCount(2);
     const before = await app.id("holiday-row").allTextContents();
+    await app.holdUndoOffers();
     await doubleTap(app, app.id("holiday-row").first().getByRole("button"), gap);
     await expect(app.id("holiday-row")).toHaveText(before.slice(1));
     await app.tap("Undo");

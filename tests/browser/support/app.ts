@@ -8,6 +8,7 @@ import { serve } from "@/scripts/serve";
 
 import { testIdsOf } from "../../support/keys";
 import { NOW } from "../../support/records";
+import { atRest } from "./rest";
 
 /** The app as a user works it. Only what is on the top screen can be found. */
 function driver(page, t) {
@@ -84,12 +85,22 @@ function driver(page, t) {
       await app.save();
       await app.id("person-row").filter({ hasText: name }).tap();
     },
-    /** Lets pending writes land, then starts the app afresh. */
-    async restart() {
-      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
-      await page.reload();
+    async started() {
       await app.id("keypad").waitFor();
+      await atRest(page);
     },
+    /** Starts the app afresh. It writes what is pending as it is left. */
+    async restart() {
+      await page.reload();
+      await app.started();
+    },
+    /** An offer to undo lasts some seconds, which a busy machine can spend on the steps before it. */
+    holdUndoOffers: () =>
+      page.evaluate(() => {
+        const schedule = window.setTimeout;
+        window.setTimeout = (work, ms, ...rest) =>
+          schedule(work, ms >= 5000 ? 600_000 : ms, ...rest);
+      }),
     setDate: (ms) => page.clock.setSystemTime(ms),
   };
   return app;
@@ -121,7 +132,7 @@ export const test = base.extend({
     const app = driver(page, locale.startsWith("ja") ? ja : en);
     await app.setDate(NOW);
     await page.goto(site.url);
-    await app.id("keypad").waitFor();
+    await app.started();
     await provide(app);
     expect(faults).toEqual([]);
   },

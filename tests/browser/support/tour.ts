@@ -1,4 +1,5 @@
 import { backupText, entry, historyItem, DAY, NOW, person, tokens } from "../../support/records";
+import { atRest } from "./rest";
 
 function sample(names) {
   const day = (date, ...shift) => entry(`2027-01-${date}`, ...shift);
@@ -24,9 +25,10 @@ function sample(names) {
   });
 }
 
-/** Walks through every screen and sheet, and calls `stop(name)` at each. */
-export async function tour(app, stop) {
+/** Walks through every screen and sheet, and calls `look(name)` once each is at rest. */
+export async function tour(app, look) {
   const { t, page } = app;
+  const stop = (name) => atRest(page).then(() => look(name));
   const closeSheet = () => page.keyboard.press("Escape");
   await stop("first-launch");
   await app.tab("History");
