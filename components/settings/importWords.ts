@@ -4,7 +4,7 @@ import type { ImportPreview } from "@/data/backup/preview";
 import type { Catalogue } from "@/locales/en";
 import { RECORD_LISTS, type RecordList } from "@/rules/merge";
 import { formatNumber } from "@/rules/number/format";
-import { localDate } from "@/rules/time/calendar";
+import { localDate, localTime } from "@/rules/time/calendar";
 import { formatClock } from "@/rules/time/clock";
 
 interface ImportWords {
@@ -25,12 +25,11 @@ function countsText(countOf: (list: RecordList) => number, t: Catalogue): string
 }
 
 export function importWords({ file, losses, uncounted }: ImportPreview, t: Catalogue): ImportWords {
-  const at = new Date(file.exportedAt);
   const removed = countsText((list) => losses.removed[list], t);
   return {
     date: t.backup.exportedAt(
       fullDayText(localDate(file.exportedAt), t),
-      formatClock(at.getHours() * 60 + at.getMinutes()),
+      formatClock(localTime(file.exportedAt)),
     ),
     contents: countsText((list) => file.data[list].length, t) || t.backup.empty,
     lacks: file.lacks.length > 0 ? t.backup.lacks(collectionNames(file.lacks, t)) : null,
