@@ -8,6 +8,7 @@ import { DoubleTapShield } from "@/components/base/DoubleTapShield";
 import { KeyboardRoot } from "@/components/base/keyboard";
 import { OverlayHost } from "@/components/base/Overlay";
 import { ToastHost, withdrawUndo } from "@/components/base/Toast";
+import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { usePurchaseOffer } from "@/components/purchase/usePurchaseOffer";
 import { useStorageToast } from "@/components/shell/StorageNotice";
 import { useUpkeep } from "@/components/shell/useUpkeep";
@@ -47,15 +48,17 @@ export function App(): ReactElement | null {
           <StatusBar style="auto" />
           <DoubleTapShield>
             <OverlayHost>
-              <NavigationContainer
-                ref={navigator}
-                theme={theme}
-                documentTitle={{ enabled: false }}
-                onReady={SplashScreen.hide}
-                onStateChange={changeScreen}
-              >
-                <Navigator />
-              </NavigationContainer>
+              <TouchSurface>
+                <NavigationContainer
+                  ref={navigator}
+                  theme={theme}
+                  documentTitle={{ enabled: false }}
+                  onReady={SplashScreen.hide}
+                  onStateChange={changeScreen}
+                >
+                  <Navigator />
+                </NavigationContainer>
+              </TouchSurface>
             </OverlayHost>
             <ToastHost />
           </DoubleTapShield>

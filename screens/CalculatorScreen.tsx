@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { CalculatorDisplay } from "@/components/calculator/CalculatorDisplay";
 import { CalculatorKeypad } from "@/components/calculator/CalculatorKeypad";
-import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { Page } from "@/components/shell/Page";
 import { useWhileFocused } from "@/components/shell/useWhileFocused";
 import { leaveCalculator } from "@/state/calculator";
@@ -20,11 +19,9 @@ function whileFocused(): () => void {
 export function CalculatorScreen(): ReactElement {
   useWhileFocused(whileFocused);
   return (
-    <TouchSurface>
-      <Page isTab hasKeypad>
-        <CalculatorDisplay onOpenFormula={openFormula} />
-        <CalculatorKeypad />
-      </Page>
-    </TouchSurface>
+    <Page isTab hasKeypad>
+      <CalculatorDisplay onOpenFormula={openFormula} />
+      <CalculatorKeypad />
+    </Page>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 
 import { TextAction } from "@/components/base/TextAction";
-import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { Page } from "@/components/shell/Page";
 import { StorageMark } from "@/components/shell/StorageMark";
 import { AmountBar } from "@/components/taxTotals/AmountBar";
@@ -26,18 +25,16 @@ export function TaxTotalsScreen(): ReactElement {
   }, []);
   const clear = <TextAction label={t.taxTotals.clearAll} onPress={() => clearReceipt(count, t)} />;
   return (
-    <TouchSurface>
-      <Page hasKeypad title={t.screens.TaxTotals} action={count > 0 && clear}>
-        <View className="flex-1 overflow-hidden">
-          {lines && <Receipt lines={lines} onSent={() => open("Calculator")} />}
-        </View>
-        <View className="items-end px-2">
-          <StorageMark width={160} />
-        </View>
-        <CorrectionBar />
-        <AmountBar />
-        <AmountKeypad />
-      </Page>
-    </TouchSurface>
+    <Page hasKeypad title={t.screens.TaxTotals} action={count > 0 && clear}>
+      <View className="flex-1 overflow-hidden">
+        {lines && <Receipt lines={lines} onSent={() => open("Calculator")} />}
+      </View>
+      <View className="items-end px-2">
+        <StorageMark width={160} />
+      </View>
+      <CorrectionBar />
+      <AmountBar />
+      <AmountKeypad />
+    </Page>
   );
 }

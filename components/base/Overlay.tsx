@@ -15,6 +15,10 @@ interface Shown {
 
 const useOverlay = create<{ shown: Shown | null }>(() => ({ shown: null }));
 
+export function isOverlayShown(): boolean {
+  return useOverlay.getState().shown !== null;
+}
+
 export function dismissOverlay(): void {
   const { shown } = useOverlay.getState();
   useOverlay.setState({ shown: null });

@@ -5,7 +5,6 @@ import { announce } from "@/components/base/announce";
 import { FitText } from "@/components/base/FitText";
 import { TextAction } from "@/components/base/TextAction";
 import { toast } from "@/components/base/Toast";
-import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { useText } from "@/locales/TextProvider";
 import { canRemoveLine, type Draft, insertLine, removeLine } from "@/rules/calculator/draft";
 import { isFault } from "@/rules/calculator/evaluate";
@@ -72,7 +71,7 @@ export function FormulaEditor({ formula, storedResult, label }: Props): ReactEle
     if (spoken) announce(spoken);
   }, [spoken]);
   return (
-    <TouchSurface>
+    <View className="flex-1">
       <View className="flex-1">
         <LineList formula={formula} />
         {trouble ? (
@@ -96,6 +95,6 @@ export function FormulaEditor({ formula, storedResult, label }: Props): ReactEle
         </FitText>
       </View>
       {draft.selected !== null && <LineKeypad change={change} notation={notation} />}
-    </TouchSurface>
+    </View>
   );
 }

@@ -11,7 +11,7 @@ import type { Target } from "./fingers";
 import { cellAt, cellsOf, fitGrid, type Grid } from "./grid";
 import { onTyping, setOpacity } from "./host";
 import { Key } from "./Key";
-import { usePad } from "./TouchSurface";
+import { landOnPad, usePad } from "./TouchSurface";
 
 /** A held key lets the keypad's darker ground show through. */
 const HELD_OPACITY = 0.6;
@@ -24,7 +24,7 @@ interface Props<Name> {
   onKey: (key: Name) => void;
 }
 
-/** Gapless keys that act as the finger lands. It must stand inside a `TouchSurface`. */
+/** Gapless keys that act as the finger lands. */
 export function Keypad<Name extends string>({
   grid,
   faceOf,
@@ -63,6 +63,7 @@ export function Keypad<Name extends string>({
   return (
     <View
       ref={ref}
+      onTouchStart={landOnPad}
       testID="keypad"
       collapsable={false}
       style={{ height, minHeight }}

@@ -9,7 +9,7 @@ import { useWindowSize } from "@/theme/sizing";
 import type { Target } from "./fingers";
 import { cellAt, cellsOf } from "./grid";
 import { activation } from "./host";
-import { usePad } from "./TouchSurface";
+import { landOnPad, usePad } from "./TouchSurface";
 
 interface Props<T> extends SegmentedProps<T> {
   /** Each option's test id is this, a dash and the option. */
@@ -43,6 +43,7 @@ export function PadSwitch<T extends string | number>({
   return (
     <View
       ref={ref}
+      onTouchStart={landOnPad}
       testID={name}
       role="radiogroup"
       aria-label={label}

@@ -1,14 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import {
-  createContext,
   type PropsWithChildren,
   type ReactElement,
   type RefObject,
-  use,
   useEffect,
   useRef,
-  useState,
 } from "react";
 import { Dimensions, type GestureResponderEvent, Platform, View } from "react-native";
+
+import { isOverlayShown } from "@/components/base/Overlay";
 
 import { Fingers, type Target, type Touch } from "./fingers";
 import { pageFrame } from "./host";
@@ -19,24 +19,30 @@ const EDGE = Platform.OS === "ios" ? 0 : 40;
 /** The key at a point, given in fractions of the pad. Null when the point is outside. */
 type Find = (x: number, y: number) => Target | null;
 
-type Pads = Map<RefObject<View | null>, Find>;
+interface Pad {
+  ref: RefObject<View | null>;
+  find: Find;
+  isOnTop: () => boolean;
+}
 
-const PadsContext = createContext<Pads | null>(null);
+const pads = new Set<Pad>();
+const fingers = new Fingers();
 
-/** Makes the view that takes the returned ref a pad of the surrounding `TouchSurface`. */
+/** Makes a view a pad. It takes the returned ref, and `landOnPad` as its `onTouchStart`. */
 export function usePad(find: Find): RefObject<View | null> {
-  const pads = use(PadsContext);
+  const navigation = useNavigation();
   const ref = useRef<View>(null);
   useEffect(() => {
-    pads?.set(ref, find);
-    return () => void pads?.delete(ref);
-  }, [pads, find]);
+    const pad: Pad = { ref, find, isOnTop: () => navigation.isFocused() && !isOverlayShown() };
+    pads.add(pad);
+    return () => void pads.delete(pad);
+  }, [navigation, find]);
   return ref;
 }
 
-function targetAt(pads: Pads, pageX: number, pageY: number): Target | null {
-  for (const [ref, find] of pads) {
-    const frame = ref.current && pageFrame(ref.current);
+function targetAt(pageX: number, pageY: number): Target | null {
+  for (const { ref, find, isOnTop } of pads) {
+    const frame = isOnTop() && ref.current && pageFrame(ref.current);
     const target = frame && find((pageX - frame.x) / frame.width, (pageY - frame.y) / frame.height);
     if (target) return target;
   }
@@ -52,43 +58,47 @@ function changedIn(event: GestureResponderEvent): (Touch & { y: number })[] {
   }));
 }
 
+function land(event: GestureResponderEvent, mayBeOnKey: boolean): void {
+  const stillDown = Array.from(event.nativeEvent.touches, (touch) => touch.identifier);
+  const { width } = Dimensions.get("window");
+  for (const touch of changedIn(event)) {
+    const atEdge = Math.min(touch.x, width - touch.x) < EDGE;
+    fingers.land(touch, stillDown, atEdge, () => (mayBeOnKey ? targetAt(touch.x, touch.y) : null));
+  }
+}
+
+export function landOnPad(event: GestureResponderEvent): void {
+  land(event, true);
+}
+
+/** A lone finger is sent to the view that it touched, so if no pad took it, it is on no key. */
+function landAnywhere(event: GestureResponderEvent): void {
+  land(event, event.nativeEvent.touches.length > 1);
+}
+
+function lift(event: GestureResponderEvent): void {
+  for (const touch of changedIn(event)) {
+    // A browser would follow with a click, on whatever the key has opened under the finger.
+    if (fingers.lift(touch) && event.cancelable) event.preventDefault();
+  }
+}
+
 /**
- * Takes every finger on a screen and finds its key by position. Handlers on the keys cannot do
- * this: the responder system serves one finger at a time, and Android sends each later finger to
- * the view under the first.
+ * Wraps all screens and bars, and finds each finger's key by position. Handlers on the keys cannot
+ * do this: the responder system serves one finger at a time, and Android sends each later finger
+ * to the view under the first, which may be a thumb that only holds the phone.
  */
 export function TouchSurface({ children }: PropsWithChildren): ReactElement {
-  const [pads] = useState<Pads>(() => new Map());
-  const [fingers] = useState(() => new Fingers());
-
-  const land = (event: GestureResponderEvent): void => {
-    const stillDown = Array.from(event.nativeEvent.touches, (touch) => touch.identifier);
-    const { width } = Dimensions.get("window");
-    for (const touch of changedIn(event)) {
-      const atEdge = Math.min(touch.x, width - touch.x) < EDGE;
-      fingers.land(touch, stillDown, atEdge, () => targetAt(pads, touch.x, touch.y));
-    }
-  };
-
-  const lift = (event: GestureResponderEvent): void => {
-    for (const touch of changedIn(event)) {
-      // A browser would follow with a click, on whatever the key has opened under the finger.
-      if (fingers.lift(touch) && event.cancelable) event.preventDefault();
-    }
-  };
-
   return (
-    <PadsContext value={pads}>
-      <View
-        collapsable={false}
-        className="flex-1"
-        onTouchStart={land}
-        onTouchMove={(event) => changedIn(event).forEach((touch) => fingers.move(touch))}
-        onTouchEnd={lift}
-        onTouchCancel={(event) => changedIn(event).forEach(({ id }) => fingers.cancel(id))}
-      >
-        {children}
-      </View>
-    </PadsContext>
+    <View
+      collapsable={false}
+      className="flex-1"
+      onTouchStart={landAnywhere}
+      onTouchMove={(event) => changedIn(event).forEach((touch) => fingers.move(touch))}
+      onTouchEnd={lift}
+      onTouchCancel={(event) => changedIn(event).forEach(({ id }) => fingers.cancel(id))}
+    >
+      {children}
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { showOverlay } from "@/components/base/Overlay";
 import { ActionSheet } from "@/components/keypad/ActionSheet";
@@ -11,7 +12,6 @@ import { faceOf } from "@/components/keypad/faces";
 import type { Grid } from "@/components/keypad/grid";
 import { Keypad } from "@/components/keypad/Keypad";
 import { isRefusal, noticeText } from "@/components/keypad/status";
-import { TouchSurface } from "@/components/keypad/TouchSurface";
 import { useSpokenResult } from "@/components/keypad/useSpokenResult";
 import type { Catalogue } from "@/locales/en";
 import { useText } from "@/locales/TextProvider";
@@ -61,7 +61,7 @@ export function TimePane(): ReactElement {
     showOverlay(<ActionSheet title={withMinus(clock)} actions={[copy]} />);
   };
   return (
-    <TouchSurface>
+    <View className="flex-1">
       <DisplayCard>
         <DisplayFormula testID="time-expression" store={timeStore} notation={TIMES} />
         <ValueButton onPress={openMenu}>
@@ -70,6 +70,6 @@ export function TimePane(): ReactElement {
         <Footer />
       </DisplayCard>
       <Keypad grid={GRID} faceOf={faceOf} share={0.42} onKey={pressTimeKey} />
-    </TouchSurface>
+    </View>
   );
 }

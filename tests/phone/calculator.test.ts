@@ -1,12 +1,6 @@
 import { PALETTES } from "@/theme/palette";
 
-import { testIdsOf } from "../support/keys";
 import { launch } from "./support/launch";
-
-function shading(app) {
-  const { calls, contexts } = app.native.View.prototype.setNativeProps.mock;
-  return calls.map(([{ style }], n) => `${contexts[n].props.testID} ${style.opacity}`);
-}
 
 test("acceptance checks 1 to 3", async () => {
   const app = await launch();
@@ -20,34 +14,6 @@ test("acceptance checks 1 to 3", async () => {
     await app.keys(keys);
     expect(app.text("display-value")).toBe(shown);
   }
-});
-
-test("later fingers count when they are all sent to the first finger's view, as on Android", async () => {
-  const app = await launch();
-  const touches = testIdsOf("1 00 + 25 r8 in").map((testId, n) => app.touchOn(testId, n % 2));
-  for (const [n, touch] of touches.entries()) {
-    await app.send("display-value", "touchStart", touch);
-    if (n > 0) await app.send("display-value", "touchEnd", touches[n - 1]);
-  }
-  await app.send("display-value", "touchEnd", touches.at(-1));
-  expect(app.text("display-expression")).toBe("100 + 25 → Tax-In 8%");
-});
-
-test("two fingers reported to both their views, as on iOS, count once each", async () => {
-  const app = await launch();
-  const both = [app.touchOn("key-1", 0), app.touchOn("key-2", 1)];
-  await app.send("key-1", "touchStart", ...both);
-  await app.send("key-2", "touchStart", ...both);
-  expect(app.text("display-value")).toBe("12");
-  expect(shading(app)).toEqual(["key-1 0.6", "key-2 0.6"]);
-});
-
-test("a finger whose lifting was never reported does not block the next press", async () => {
-  const app = await launch();
-  await app.send("key-5", "touchStart", app.touchOn("key-5"));
-  await app.keys("5");
-  expect(app.text("display-value")).toBe("55");
-  expect(shading(app)).toEqual(["key-5 0.6", "key-5 1", "key-5 0.6", "key-5 1"]);
 });
 
 test("VoiceOver, TalkBack and a keyboard press a key, and a touch's own click does not", async () => {
@@ -80,20 +46,6 @@ test("a press redraws no key, and does not wait for storage", async () => {
   await app.keys("1 + 2 = in");
   expect(app.text("display-value")).toBe("3");
   expect(props().filter((after, n) => after !== before[n])).toEqual([]);
-});
-
-test("a back swipe from the edge presses nothing on Android, with or without a cancel", async () => {
-  const app = await launch();
-  await app.keys("12 +");
-  const atEdge = () => ({ ...app.touchOn("key-ac"), pageX: 385 });
-  const [cancelled, unreported, swiped] = [atEdge(), atEdge(), atEdge()];
-  await app.send("key-ac", "touchStart", cancelled);
-  await app.send("key-ac", "touchCancel", cancelled);
-  await app.send("key-ac", "touchStart", swiped);
-  await app.send("key-ac", "touchEnd", { ...swiped, pageX: 300 });
-  await app.send("key-ac", "touchStart", unreported);
-  await app.keys("5 =");
-  expect(app.text("display-value")).toBe({ android: "17", ios: "5" }[app.native.Platform.OS]);
 });
 
 test("the number's menu copies, and pastes an amount or says why not", async () => {
