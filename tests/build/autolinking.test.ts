@@ -7,15 +7,17 @@ const MODULE = path.join(ROOT, "modules/store-billing");
 const SWIFT = "ios/StoreBillingModule.swift";
 const KOTLIN = "android/src/main/java/expo/modules/storebilling/StoreBillingModule.kt";
 
-function linked(platform: "apple" | "android"): unknown {
+function resolved(platform) {
   const output = execFileSync(
     process.execPath,
     [require.resolve("expo/bin/autolinking"), "resolve", "--platform", platform, "--json"],
     { cwd: ROOT, encoding: "utf8" },
   );
-  const { modules } = JSON.parse(output) as { modules: { packageName: string }[] };
-  return modules.find(({ packageName }) => packageName === "store-billing");
+  return JSON.parse(output);
 }
+
+const linked = (platform) =>
+  resolved(platform).modules.find(({ packageName }) => packageName === "store-billing");
 
 const read = (file: string) => fs.readFileSync(path.resolve(MODULE, file), "utf8");
 const captured = (source: string, pattern: RegExp) =>
@@ -57,4 +59,14 @@ test.each([
   );
   expect(adapter).toContain(`("${captured(native, /Name\("(\w+)"\)/g)[0]}")`);
   expect(native).toContain(`= "${captured(contract, /event: "(\w+)"/g)[0]}"`);
+});
+
+test("iOS builds AsyncStorage from source that forgets a key only when its file is gone", () => {
+  const library = path.join(ROOT, "node_modules/@react-native-async-storage/async-storage");
+  expect(resolved("apple").configuration.buildFromSource).toEqual(
+    captured(read(path.join(library, "RNCAsyncStorage.podspec")), /s\.name += "(\w+)"/g),
+  );
+  expect(read(path.join(library, "ios/RNCAsyncStorage.mm"))).toMatch(
+    /else if \(!.* fileExistsAtPath:filePath\]\) \{[^}]*\[_manifest removeObjectForKey:key\]/,
+  );
 });
