@@ -11,7 +11,7 @@ import type { Target } from "./fingers";
 import { cellAt, cellsOf, fitGrid, type Grid } from "./grid";
 import { onTyping, setOpacity } from "./host";
 import { Key } from "./Key";
-import { landOnPad, usePad } from "./TouchSurface";
+import { usePad } from "./TouchSurface";
 
 /** A held key lets the keypad's darker ground show through. */
 const HELD_OPACITY = 0.6;
@@ -47,7 +47,7 @@ export function Keypad<Name extends string>({
       if (view) setOpacity(view, isHeld ? HELD_OPACITY : 1);
     },
   });
-  const ref = usePad((x, y) => {
+  const pad = usePad((x, y) => {
     const cell = cellAt(cells, x, y);
     return cell ? targetOf(cell.key) : null;
   });
@@ -57,13 +57,12 @@ export function Keypad<Name extends string>({
       if (key) onKey(key);
       return key !== undefined;
     };
-    return ref.current ? onTyping(ref.current, type) : undefined;
-  }, [grid, onKey, ref]);
+    return pad.ref.current ? onTyping(pad.ref.current, type) : undefined;
+  }, [grid, onKey, pad.ref]);
 
   return (
     <View
-      ref={ref}
-      onTouchStart={landOnPad}
+      {...pad}
       testID="keypad"
       collapsable={false}
       style={{ height, minHeight }}

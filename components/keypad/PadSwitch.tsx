@@ -9,7 +9,7 @@ import { useWindowSize } from "@/theme/sizing";
 import type { Target } from "./fingers";
 import { cellAt, cellsOf } from "./grid";
 import { activation } from "./host";
-import { landOnPad, usePad } from "./TouchSurface";
+import { usePad } from "./TouchSurface";
 
 interface Props<T> extends SegmentedProps<T> {
   /** Each option's test id is this, a dash and the option. */
@@ -36,14 +36,13 @@ export function PadSwitch<T extends string | number>({
     shade: () => undefined,
   });
   const cells = cellsOf({ rows: [options] });
-  const ref = usePad((x, y) => {
+  const pad = usePad((x, y) => {
     const cell = cellAt(cells, x, y);
     return cell ? targetOf(cell.key) : null;
   });
   return (
     <View
-      ref={ref}
-      onTouchStart={landOnPad}
+      {...pad}
       testID={name}
       role="radiogroup"
       aria-label={label}

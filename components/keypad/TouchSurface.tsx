@@ -28,8 +28,13 @@ interface Pad {
 const pads = new Set<Pad>();
 const fingers = new Fingers();
 
-/** Makes a view a pad. It takes the returned ref, and `landOnPad` as its `onTouchStart`. */
-export function usePad(find: Find): RefObject<View | null> {
+interface PadProps {
+  ref: RefObject<View | null>;
+  onTouchStart: (event: GestureResponderEvent) => void;
+}
+
+/** Makes a pad of the view that takes the returned props. */
+export function usePad(find: Find): PadProps {
   const navigation = useNavigation();
   const ref = useRef<View>(null);
   useEffect(() => {
@@ -37,7 +42,7 @@ export function usePad(find: Find): RefObject<View | null> {
     pads.add(pad);
     return () => void pads.delete(pad);
   }, [navigation, find]);
-  return ref;
+  return { ref, onTouchStart: landOnPad };
 }
 
 function targetAt(pageX: number, pageY: number): Target | null {
@@ -67,7 +72,7 @@ function land(event: GestureResponderEvent, mayBeOnKey: boolean): void {
   }
 }
 
-export function landOnPad(event: GestureResponderEvent): void {
+function landOnPad(event: GestureResponderEvent): void {
   land(event, true);
 }
 

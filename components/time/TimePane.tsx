@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { showOverlay } from "@/components/base/Overlay";
 import { ActionSheet } from "@/components/keypad/ActionSheet";
@@ -61,7 +60,7 @@ export function TimePane(): ReactElement {
     showOverlay(<ActionSheet title={withMinus(clock)} actions={[copy]} />);
   };
   return (
-    <View className="flex-1">
+    <>
       <DisplayCard>
         <DisplayFormula testID="time-expression" store={timeStore} notation={TIMES} />
         <ValueButton onPress={openMenu}>
@@ -70,6 +69,6 @@ export function TimePane(): ReactElement {
         <Footer />
       </DisplayCard>
       <Keypad grid={GRID} faceOf={faceOf} share={0.42} onKey={pressTimeKey} />
-    </View>
+    </>
   );
 }
