@@ -59,6 +59,12 @@ test("a back swipe from the edge presses nothing on Android, with or without a c
   expect(app.text("display-value")).toBe({ android: "17", ios: "5" }[app.native.Platform.OS]);
 });
 
+test("keys and the rate switch count while a thumb rests on the display", async () => {
+  const app = await launch();
+  await tapBesideThumb(app, "display-value", "1 00 + 25 r8 in");
+  expect(app.text("display-expression")).toBe("100 + 25 → Tax-In 8%");
+});
+
 test("keys count while a thumb rests on the bottom bar or a screen's title", async () => {
   const app = await launch();
   await tapBesideThumb(app, "tab-Calculator", "12 + 3 =");
